@@ -34,6 +34,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
+  parserOptions: {ecmaVersion: 2022},
   env: {es2022: true, 'shared-node-browser': true},
   ignorePatterns: ['dist/', 'dev/public/', 'public/generated/', '!.*.cjs'],
   settings: {

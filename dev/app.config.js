@@ -1,0 +1,3 @@
+import config from '../app.json' with {type: 'json'};
+
+export default config;

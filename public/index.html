@@ -1,0 +1,23 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="description"
+      content="A journal in which every line gets the time it was written." />
+    <meta name="theme-color" content="#FFFFFF" />
+    <title>Minuted</title>
+    <link rel="stylesheet" href="/shell.css" />
+    <link rel="stylesheet" href="/generated/fonts/fonts.css" />
+    <script src="/startup_theme.js"></script>
+  </head>
+  <body>
+    <noscript
+      >Minuted needs JavaScript. Turn it on and reload this page.</noscript
+    >
+    <div id="root"></div>
+  </body>
+</html>

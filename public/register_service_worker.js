@@ -1,0 +1,3 @@
+window.addEventListener('load', () =>
+  navigator.serviceWorker?.register('/service_worker.js'),
+);
