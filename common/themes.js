@@ -1,6 +1,3 @@
-/** Background colour of the Minuted mark. */
-export const BRAND_COLOR = '#F07A10';
-
 /** Colour and font tokens by theme name. Text colours reach 4.5:1 on their backgrounds. */
 export const THEMES = {
   light: {

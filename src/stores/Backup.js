@@ -1,0 +1,3 @@
+import {FeatureStore} from './models/FeatureStore';
+
+export const Backup = FeatureStore.named('Backup');

@@ -1,0 +1,3 @@
+import {FeatureStore} from './models/FeatureStore';
+
+export const Purchases = FeatureStore.named('Purchases');
