@@ -35,6 +35,7 @@ export default {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/test/native/**/*.test.js'],
+      transform: {'\\.mjs$': 'babel-jest'},
       setupFilesAfterEnv: ['<rootDir>/test/support/native_setup.js'],
     })),
   ],

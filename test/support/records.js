@@ -1,5 +1,5 @@
-import {createId} from '../../src/utils/ids';
-import {createSortKeys} from '../../src/utils/sort_keys';
+import {createId} from '../../src/utils/ids.js';
+import {createSortKeys} from '../../src/utils/sort_keys.js';
 
 export const BASE_TIME = Date.parse('2027-01-07T09:00:00Z');
 
