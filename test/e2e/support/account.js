@@ -1,0 +1,35 @@
+import {E2E_INBOX_PORT} from '../../../dev/ports.js';
+import {expect} from './app.js';
+
+/** Returns an unused address. The dev server makes those with the prefix `pro` Pro. */
+export const createEmail = (prefix = 'pro') =>
+  `${prefix}-${crypto.randomUUID().slice(0, 8)}@example.com`;
+
+async function readMessages(email) {
+  const response = await fetch(
+    `http://127.0.0.1:${E2E_INBOX_PORT}/messages?to=${encodeURIComponent(email)}`,
+  );
+  return response.json();
+}
+
+/** Calls `requestCode` and resolves to the code that then arrives for `email` in the dev inbox. */
+export async function receiveCode(email, requestCode) {
+  const previousCount = (await readMessages(email)).length;
+  await requestCode();
+  await expect.poll(() => readMessages(email)).toHaveLength(previousCount + 1);
+  return (await readMessages(email))[0].code;
+}
+
+/** Signs the open app in as `email` through its store, without leaving the current screen. */
+export async function signIn(page, email) {
+  const code = await receiveCode(email, () =>
+    page.evaluate(
+      address => globalThis.minuted.store.account.requestCode(address),
+      email,
+    ),
+  );
+  await page.evaluate(
+    args => globalThis.minuted.store.account.signIn(...args),
+    [email, code],
+  );
+}
