@@ -1,3 +1,5 @@
 import {FeatureStore} from './models/FeatureStore';
 
-export const Sync = FeatureStore.named('Sync');
+export const Sync = FeatureStore.named('Sync')
+  .volatile(() => ({pendingCount: 0, lastSyncAt: null}))
+  .actions(() => ({syncNow: async () => false}));

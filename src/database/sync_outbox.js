@@ -1,0 +1,169 @@
+import {CONTENT_COLUMNS, RECORD_TABLES} from './local_writes';
+
+const ENTITIES = {notes: 'note', entries: 'entry', images: 'image'};
+
+/** Returns the columns of `table` that a push sends and a pull overwrites. */
+export function getSyncedColumns(table) {
+  return [
+    ...CONTENT_COLUMNS[table],
+    ...['updatedAt', 'rev', 'versionId', 'baseVersionId'],
+  ];
+}
+
+// New rows and conflict copies, then edited rows, then tombstones, so moved text reaches the
+// server before its source is overwritten. It equals the expression of the push order indexes.
+const PUSH_ORDER_SQL =
+  "iif(deletionReason <> 'conflict', 2, baseVersionId IS NOT NULL)";
+
+// One JSON value crosses the driver several times faster than the rows that it holds.
+function buildRecordsQuery(table, clauses, params) {
+  const fields = ['id', ...getSyncedColumns(table)].map(
+    name => `'${name}', ${name}`,
+  );
+  return {
+    sql: `SELECT json_group_array(json_object(${fields})) AS records
+      FROM (SELECT ${table}.* FROM ${table} ${clauses})`,
+    params,
+  };
+}
+
+async function queryRecords(database, queries) {
+  const results = await database.executeBatch(queries);
+  return results.map(([row]) => JSON.parse(row.records));
+}
+
+/** Reads `{deletionBatchId, deletedAt}` of the unpushed notes deleted from `start` to `end`. */
+export function readPendingNoteDeletions(database, {start, end}) {
+  return database.executeQuery(
+    'SELECT deletionBatchId, deletedAt FROM notes WHERE dirty AND deletedAt > ? AND deletedAt <= ?',
+    [start, end],
+  );
+}
+
+export async function countOutboxRows(database) {
+  const [{rowCount}] = await database.executeQuery(
+    'SELECT count(*) AS rowCount FROM outbox',
+  );
+  return rowCount;
+}
+
+/**
+ * Reads up to `limits[table]` queued rows of each table, in push order, from one snapshot. It
+ * skips the rows rejected during `cycleId` and the tombstones of `deferredBatchIds`.
+ */
+export async function readOutboxRecords(
+  database,
+  {limits, cycleId, deferredBatchIds},
+) {
+  const [notes, entries, images] = await queryRecords(
+    database,
+    RECORD_TABLES.map(table =>
+      buildRecordsQuery(
+        table,
+        `CROSS JOIN outbox ON entity = '${ENTITIES[table]}' AND entityId = ${table}.id
+          WHERE dirty AND rejectionCycleId IS NOT ?
+            AND (deletionBatchId IN (SELECT value FROM json_each(?))) IS NOT true
+          ORDER BY ${PUSH_ORDER_SQL} LIMIT ?`,
+        [cycleId, JSON.stringify(deferredBatchIds), limits[table]],
+      ),
+    ),
+  );
+  return {notes, entries, images};
+}
+
+async function readOtherRecords(database, table, ids, knownRecords) {
+  const missingIds = new Set(ids);
+  knownRecords.forEach(({id}) => missingIds.delete(id));
+  if (missingIds.size === 0) {
+    return [];
+  }
+  const [records] = await queryRecords(database, [
+    buildRecordsQuery(table, 'WHERE id IN (SELECT value FROM json_each(?))', [
+      JSON.stringify([...missingIds]),
+    ]),
+  ]);
+  return records;
+}
+
+/** Reads the ancestors of `records` that `records` does not contain. */
+export async function readParentRecords(database, records) {
+  const entries = await readOtherRecords(
+    database,
+    'entries',
+    records.images.map(({entryId}) => entryId),
+    records.entries,
+  );
+  const notes = await readOtherRecords(
+    database,
+    'notes',
+    [...records.entries, ...entries].map(({noteId}) => noteId),
+    records.notes,
+  );
+  return {notes, entries};
+}
+
+/** Builds `buildSql(table)` for each table whose `getItems(table)` is not empty. */
+function buildTableStatements(getItems, buildSql) {
+  return RECORD_TABLES.flatMap(table => {
+    const items = getItems(table);
+    return items.length === 0
+      ? []
+      : [{sql: buildSql(table), params: [JSON.stringify(items)]}];
+  });
+}
+
+export function incrementPushAttempts(database, records) {
+  return database.executeBatch(
+    buildTableStatements(
+      table => records[table].map(({id}) => id),
+      table => `UPDATE outbox SET attempts = attempts + 1
+        WHERE entity = '${ENTITIES[table]}' AND entityId IN (SELECT value FROM json_each(?))`,
+    ),
+  );
+}
+
+// A row that was edited during the request stays dirty, and now descends from the pushed version.
+function buildAcknowledgementSql(table) {
+  const isEditedSql =
+    "(versionId <> item.value ->> 'versionId' OR rev <> item.value ->> 'rev')";
+  const remoteStateSql =
+    table === 'images'
+      ? ", remoteState = iif(item.value ->> 'uploadRequired', 'local', 'synced')"
+      : '';
+  return `UPDATE ${table} SET
+      dirty = ${isEditedSql},
+      baseVersionId = iif(${isEditedSql}, item.value ->> 'versionId', baseVersionId),
+      serverUpdatedAt = item.value ->> 'serverUpdatedAt' ${remoteStateSql}
+    FROM json_each(?) AS item WHERE ${table}.id = item.value ->> 'id'`;
+}
+
+const buildRejectionSql = table => `
+  UPDATE outbox
+  SET rejection = item.value ->> 'error', rejectionCycleId = item.value ->> 'cycleId',
+    attempts = attempts + 1
+  FROM json_each(?) AS item
+  WHERE entity = '${ENTITIES[table]}' AND entityId = item.value ->> 'id'`;
+
+/**
+ * Stores the server's `response` to a push of `records`, and moves the cursor past their echo if
+ * nothing precedes it. Resolves to `{cursor, stagedCursor}`.
+ */
+export async function acknowledgePush(database, {records, response, cycleId}) {
+  const selectResults = isRejected => table =>
+    response.results[table]
+      .map((result, index) => {
+        const {versionId, rev} = records[table][index];
+        return isRejected ? {...result, cycleId} : {...result, versionId, rev};
+      })
+      .filter(({status}) => (status === 'rejected') === isRejected);
+  const results = await database.executeBatch([
+    ...buildTableStatements(selectResults(false), buildAcknowledgementSql),
+    ...buildTableStatements(selectResults(true), buildRejectionSql),
+    {
+      sql: 'UPDATE sync_state SET cursor = ? WHERE cursor = ? AND stagedCursor IS NULL',
+      params: [response.echoCursor, response.previousCursor],
+    },
+    {sql: 'SELECT cursor, stagedCursor FROM sync_state'},
+  ]);
+  return results.at(-1)[0];
+}
