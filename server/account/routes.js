@@ -1,0 +1,31 @@
+import {deleteAccountRequestSchema} from '../../common/account_schemas.js';
+import {HttpError} from '../http/HttpError.js';
+import {deleteUser, getAccessTopic} from './users.js';
+
+export async function accountRoutes(server) {
+  const {codes, entitlements, notifications} = server;
+
+  server.get('/account', {onRequest: server.requireAccount}, request =>
+    entitlements.describeAccount(request.account),
+  );
+
+  server.delete(
+    '/account',
+    {
+      onRequest: server.requireAccount,
+      schema: {body: deleteAccountRequestSchema},
+    },
+    async (request, reply) => {
+      if (!(await codes.consumeCode(request))) {
+        // Not 401, which tells a client that its token is no longer valid.
+        throw new HttpError(400, 'invalid_code', 'Code invalid or expired');
+      }
+      const {userId} = request.account;
+      await server.runTransaction(async client => {
+        await deleteUser(client, userId);
+        await notifications.publish(client, getAccessTopic(userId));
+      });
+      return reply.code(204).send();
+    },
+  );
+}
