@@ -1,5 +1,4 @@
 import {deleteAccountRequestSchema} from '../../common/account_schemas.js';
-import {HttpError} from '../http/HttpError.js';
 import {deleteUser, getAccessTopic} from './users.js';
 
 export async function accountRoutes(server) {
@@ -16,10 +15,7 @@ export async function accountRoutes(server) {
       schema: {body: deleteAccountRequestSchema},
     },
     async (request, reply) => {
-      if (!(await codes.consumeCode(request))) {
-        // Not 401, which tells a client that its token is no longer valid.
-        throw new HttpError(400, 'invalid_code', 'Code invalid or expired');
-      }
+      await codes.requireCode(request);
       const {userId} = request.account;
       await server.runTransaction(async client => {
         await deleteUser(client, userId);

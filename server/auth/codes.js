@@ -99,6 +99,12 @@ export function addCodes(server, {mailer, signInLimits}) {
     return rowCount > 0;
   }
 
-  server.decorate('codes', {sendCode, consumeCode});
+  async function requireCode(request) {
+    if (!(await consumeCode(request))) {
+      throw new HttpError(401, 'invalid_code', 'Code invalid or expired');
+    }
+  }
+
+  server.decorate('codes', {sendCode, requireCode});
   server.maintenance.addExpiryTask('sign_in_codes');
 }

@@ -4,7 +4,6 @@ import {
   verifyRequestSchema,
 } from '../../common/account_schemas.js';
 import {findOrCreateUser, getAccessTopic} from '../account/users.js';
-import {HttpError} from '../http/HttpError.js';
 import {createSession, deleteSessions} from './sessions.js';
 
 export async function authRoutes(server) {
@@ -23,9 +22,7 @@ export async function authRoutes(server) {
     '/auth/verify',
     {schema: {body: verifyRequestSchema}},
     async request => {
-      if (!(await codes.consumeCode(request))) {
-        throw new HttpError(401, 'invalid_code', 'Code invalid or expired');
-      }
+      await codes.requireCode(request);
       const user = await findOrCreateUser(server, request.body.email);
       return {
         token: await createSession(pool, user.userId),
