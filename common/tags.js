@@ -7,6 +7,8 @@ const WORD_END_PATTERN = /[\p{L}\p{N}_]\p{M}*$/u;
 const UNSPACED_SCRIPT_END_PATTERN =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}ー]\p{M}*$/u;
 const LOOKBEHIND_LENGTH = 8;
+// In code units: a character of a tag can be a surrogate pair or a decomposed sequence.
+const MAX_TOKEN_LENGTH = 4 * MAX_TAG_LENGTH;
 
 function isInsideWord(text, index) {
   const prefix = text.slice(Math.max(0, index - LOOKBEHIND_LENGTH), index);
@@ -42,4 +44,36 @@ export function findTagRanges(text) {
 /** Returns the distinct tags of `text`, in order of first occurrence. */
 export function parseTags(text) {
   return [...new Set(findTagRanges(text).map(range => range.tag))];
+}
+
+/**
+ * Returns `{start, end, prefix}` for the tag, or the lone `#`, that ends at `caret`; otherwise
+ * null. `prefix` is in stored form.
+ */
+export function findTagQuery(text, caret) {
+  const start = text.lastIndexOf('#', caret - 1);
+  if (start < 0 || caret === 0 || caret - start > MAX_TOKEN_LENGTH) {
+    return null;
+  }
+  const name = text.slice(start + 1, caret);
+  if (name.includes(' ')) {
+    return null;
+  }
+  const wordStart = text.lastIndexOf(' ', start) + 1;
+  const findTagEnd = suffix =>
+    findTagRanges(text.slice(wordStart, caret) + suffix).find(
+      range => range.start === start - wordStart,
+    )?.end;
+  const tagEnd = findTagEnd(text.slice(caret, caret + 2));
+  const isQuery = name
+    ? tagEnd === caret - wordStart
+    : tagEnd === undefined && findTagEnd('a') !== undefined;
+  return isQuery ? {start, end: caret, prefix: normalizeTag(name)} : null;
+}
+
+/** Returns `{text, caret}` after replacing the range of `query` in `text` with `tag`. */
+export function completeTag(text, {start, end}, tag) {
+  const head = `${text.slice(0, start)}#${tag}`;
+  const tail = text.slice(end) || ' ';
+  return {text: head + tail, caret: head.length + (tail[0] === ' ' ? 1 : 0)};
 }

@@ -1,0 +1,1 @@
+export {SuggestionBar as SuggestionList} from './suggestion_bar';

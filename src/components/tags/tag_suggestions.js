@@ -1,0 +1,59 @@
+import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {readRecentTags} from '../../database/tag_suggestions';
+import {useStore} from '../store_context';
+import {SuggestionList} from './suggestion_list';
+
+const MAX_SUGGESTION_COUNT = 6;
+
+/**
+ * Offers existing tags for `query`, a result of `findTagQuery` in the entry `entryId`, whose own
+ * tags are left out because autosave stores them while they are incomplete. `ref.acceptFirst()`
+ * accepts the first suggestion and returns false if there is none.
+ */
+export function TagSuggestions({query, entryId, onAccept, ref}) {
+  const {repository} = useStore();
+  const {prefix} = query;
+  const [result, setResult] = useState({prefix: null, tags: []});
+  const deferredPrefixRef = useRef(null);
+  const isLoaded = result.prefix === prefix;
+  const tags = result.tags.filter(tag => tag.startsWith(prefix));
+
+  useEffect(() => {
+    let isCurrent = true;
+    readRecentTags(repository.database, {
+      prefix,
+      limit: MAX_SUGGESTION_COUNT,
+      excludedEntryId: entryId,
+    })
+      .catch(() => [])
+      .then(loadedTags => isCurrent && setResult({prefix, tags: loadedTags}));
+    return () => {
+      isCurrent = false;
+      deferredPrefixRef.current = null;
+    };
+  }, [repository, prefix, entryId]);
+
+  const acceptFirst = () => {
+    // A Tab that precedes the read takes effect after it, unless `prefix` changes first.
+    const isDeferred = !isLoaded && tags.length === 0;
+    deferredPrefixRef.current = isDeferred ? prefix : null;
+    if (tags.length > 0) {
+      onAccept(tags[0]);
+    }
+    return isDeferred || tags.length > 0;
+  };
+
+  useImperativeHandle(ref, () => ({acceptFirst}));
+
+  useEffect(() => {
+    if (isLoaded && deferredPrefixRef.current === prefix) {
+      acceptFirst();
+    }
+  });
+
+  return (
+    tags.length > 0 && (
+      <SuggestionList tags={tags} query={query} onAccept={onAccept} />
+    )
+  );
+}
