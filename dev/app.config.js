@@ -1,3 +1,6 @@
 import config from '../app.json' with {type: 'json'};
 
-export default config;
+// The other fields configure the native projects, with paths relative to the repository root.
+const {name, slug, version, scheme, platforms, web} = config.expo;
+
+export default {name, slug, version, scheme, platforms, web};

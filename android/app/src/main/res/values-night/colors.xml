@@ -1,0 +1,3 @@
+<resources>
+  <color name="splashscreen_background">#171D26</color>
+</resources>
