@@ -5,7 +5,7 @@ import * as billing from './billing';
 import * as changeChannel from './change_channel';
 import * as clipboard from './clipboard';
 import * as config from './config';
-import * as crashReporter from './crash_reporter';
+import {createCrashReporter} from './crash_reporter';
 import * as databases from './databases';
 import * as documents from './documents';
 import * as imageCapture from './image_capture';
@@ -16,10 +16,10 @@ import * as lifecycle from './lifecycle';
 import * as locale from './locale';
 import * as network from './network';
 import * as pdf from './pdf';
-import * as quickActions from './quick_actions';
 import * as recoveryStorage from './recovery_storage';
 import * as share from './share';
 import * as syncLock from './sync_lock';
+import {createUrlSource} from './url_source';
 
 /** Returns the device adapters. The bundler picks `x.web.js` in browsers and `x.js` on phones. */
 export function createServices() {
@@ -31,7 +31,7 @@ export function createServices() {
     changeChannel,
     clipboard,
     config,
-    crashReporter,
+    crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     databases,
     documents,
     imageCapture,
@@ -43,9 +43,9 @@ export function createServices() {
     locale,
     network,
     pdf,
-    quickActions,
     recoveryStorage,
     share,
     syncLock,
+    urlSource: createUrlSource(),
   };
 }

@@ -1,9 +1,6 @@
 import {getPathFromState, getStateFromPath} from '@react-navigation/native';
-import {Linking, Platform} from 'react-native';
 import {createId, isId} from '../../utils/ids';
 import {ROUTES} from './routes';
-
-const URL_PREFIX = 'minuted://';
 
 const config = {
   initialRouteName: 'Notes',
@@ -24,13 +21,12 @@ const buildEditorState = noteId =>
   });
 
 /** Creates the mapping between URLs and screens, including the quick capture paths. */
-export function createLinking({noteList, settings}) {
+export function createLinking({noteList, services, settings}) {
   return {
-    prefixes: [URL_PREFIX],
+    ...services.urlSource,
     config,
-    ...(Platform.OS !== 'web' && {
-      getInitialURL: async () => (await Linking.getInitialURL()) ?? URL_PREFIX,
-    }),
+    // Without an action, a link replaces the stack instead of changing an open screen's params.
+    getActionFromState: () => undefined,
     getStateFromPath(path, options) {
       const command = path.replace(/^\/|\/?(\?.*)?$/g, '');
       if (

@@ -77,8 +77,7 @@ export class Repository {
     this.#subscriptions = [
       lifecycle.subscribe(state => {
         if (state === 'background') {
-          this.#writeRecoveryLog();
-          this.flush();
+          this.flushBeforeExit();
         }
       }),
       recoveryStorage.subscribe(() => {
@@ -128,6 +127,12 @@ export class Repository {
   /** Writes the queued changes now. Resolves to false if that failed; never rejects. */
   flush() {
     return this.#autosave.flush();
+  }
+
+  /** Like `flush`, but the changes also survive an exit before the write completes. */
+  flushBeforeExit() {
+    this.#writeRecoveryLog();
+    return this.flush();
   }
 
   isPending(recordId) {
@@ -207,7 +212,7 @@ export class Repository {
   }
 
   #writeRecoveryLog() {
-    this.#recoveryLog.writeChanges(
+    this.#recoveryLog?.writeChanges(
       this.#autosave.pendingCount > 0 ? this.getPendingChanges() : null,
     );
   }

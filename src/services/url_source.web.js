@@ -1,0 +1,4 @@
+/** The navigator reads the address bar itself; `manifest.webmanifest` declares the shortcuts. */
+export function createUrlSource() {
+  return {prefixes: [location.origin]};
+}
