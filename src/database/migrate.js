@@ -1,9 +1,15 @@
 import recordsMigration from './migrations/001_records';
 import searchMigration from './migrations/002_search';
 import syncMigration from './migrations/003_sync';
+import deletionsMigration from './migrations/004_deletions';
 
 /** Each element lists the SQL that raises `user_version` by one. Released ones never change. */
-export const MIGRATIONS = [recordsMigration, searchMigration, syncMigration];
+export const MIGRATIONS = [
+  recordsMigration,
+  searchMigration,
+  syncMigration,
+  deletionsMigration,
+];
 
 export class NewerSchemaError extends Error {
   name = 'NewerSchemaError';

@@ -9,6 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createId} from '../../utils/ids';
 import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
+import {ConflictNotice} from '../deleted/conflict_notice';
 import {ErrorView, LoadingView, StatusView} from '../feedback/status_view';
 import {ScreenHeader} from '../header/screen_header';
 import {Screen} from '../screen';
@@ -108,6 +109,7 @@ export const NotesPane = observer(({selectedNoteId}) => {
         />
       }>
       <SyncStatusLine />
+      <ConflictNotice />
       <Button
         label="New note"
         icon={SquarePen}

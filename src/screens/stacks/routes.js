@@ -1,6 +1,7 @@
 import {DeleteAccountScreen} from '../account/DeleteAccount';
 import {SignInScreen} from '../account/SignIn';
 import {UpgradeScreen} from '../account/Upgrade';
+import {BackupScreen} from '../backup/Backup';
 import {ImportScreen} from '../backup/Import';
 import {DayScreen} from '../day/Day';
 import {RecentlyDeletedScreen} from '../deleted/RecentlyDeleted';
@@ -24,6 +25,7 @@ export const ROUTES = {
     path: 'settings/deleted',
     title: 'Recently deleted',
   },
+  Backup: {component: BackupScreen, path: 'settings/backup', title: 'Back up'},
   Import: {component: ImportScreen, path: 'settings/import', title: 'Import'},
   ShareLinks: {
     component: ShareLinksScreen,
