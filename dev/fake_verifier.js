@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import {createInvalidReceiptError} from '../server/purchases/errors.js';
 
 const idSchema = z.string().regex(/^[!-~]{1,300}$/);
 
@@ -12,11 +11,7 @@ const receiptSchema = z.object({
 /** Verifier of store `fake`. It trusts any receipt: JSON `{purchaseId, productId, expiresAt}`. */
 export const fakeVerifier = {
   async parseReceipt(receipt) {
-    try {
-      return receiptSchema.parse(JSON.parse(receipt));
-    } catch (error) {
-      throw createInvalidReceiptError(error);
-    }
+    return receiptSchema.parse(JSON.parse(receipt));
   },
 
   async fetchPurchase({purchaseId, productId, expiresAt}) {

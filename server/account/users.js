@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import {computeHmac} from '../hashes.js';
 
 /** The notification topic for changes to a user's sessions or entitlement. */
@@ -24,6 +25,14 @@ export async function findOrCreateUser({pool, config}, email) {
     [email],
   );
   return rows[0];
+}
+
+/** Returns `candidateId`, which may be any value, if it is the id of a user. */
+export async function findUserId(client, candidateId) {
+  const {rows} = await client.query('SELECT id FROM users WHERE id = $1', [
+    z.uuid().safeParse(candidateId).data,
+  ]);
+  return rows[0]?.id;
 }
 
 /** Deletes the user and, through cascading foreign keys, everything that the user owns. */

@@ -1,10 +1,10 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../common/time.js';
-import {getAccessTopic} from '../account/users.js';
+import {findUserId, getAccessTopic} from '../account/users.js';
 import {HttpError} from '../http/HttpError.js';
-import {createInvalidReceiptError} from './errors.js';
+import {Stores} from './Stores.js';
 import {
   claimCheck,
-  findSubscription,
+  findOwnerId,
   readDueSubscriptions,
   readSubscriptions,
   saveSubscription,
@@ -26,29 +26,20 @@ function getAccessEnd({expiresAt, willRenew, checkedAt}, now) {
 }
 
 /** The store's status overrides its date: a refund ends access early, and renewals can lag. */
-function getEffectiveExpiry({isActive, expiresAt}, checkedAt) {
+function getEffectiveExpiry({isActive, expiresAt, checkedAt}) {
   if (!isActive) {
     return Math.min(expiresAt, checkedAt);
   }
-  return expiresAt > Date.now() ? expiresAt : checkedAt + PROVISIONAL_PERIOD_MS;
+  return expiresAt > checkedAt ? expiresAt : checkedAt + PROVISIONAL_PERIOD_MS;
 }
 
-/**
- * Decides who has Pro. `verifiers` maps a store's name to an object with these methods:
- *
- * - `parseReceipt(receipt)` and `parseNotification(request)` authenticate their input and
- *   resolve to a reference, `{purchaseId, isSandbox}`.
- * - `fetchPurchase(reference)` asks the store, and resolves to `{purchaseId, productId,
- *   isSandbox, isActive, expiresAt, willRenew, replacedPurchaseId, needsAcknowledgement}`, or to
- *   null if the store has no such subscription.
- * - `acknowledgePurchase(purchase)` is called when `needsAcknowledgement` is set.
- */
+/** Decides who has Pro, from the subscriptions that the stores have confirmed. */
 export class Entitlements {
   constructor({pool, notifications, log}, verifiers) {
     this.pool = pool;
     this.notifications = notifications;
     this.log = log;
-    this.verifiers = verifiers;
+    this.stores = new Stores(verifiers);
   }
 
   /** Returns `{proActive, proExpiresAt}`. Asks the store before it reports a lapse. */
@@ -64,14 +55,12 @@ export class Entitlements {
       await this.#refreshSubscriptions(dueSubscriptions);
       subscriptions = await readSubscriptions(this.pool, userId);
     }
-    if (subscriptions.length === 0) {
-      return {proActive: false, proExpiresAt: null};
-    }
     const now = Date.now();
-    const proExpiresAt = Math.max(
+    const accessEnd = Math.max(
+      0,
       ...subscriptions.map(subscription => getAccessEnd(subscription, now)),
     );
-    return {proActive: proExpiresAt > now, proExpiresAt};
+    return {proActive: accessEnd > now, proExpiresAt: accessEnd || null};
   }
 
   async describeAccount(user) {
@@ -80,12 +69,9 @@ export class Entitlements {
 
   /** Verifies `receipt` and binds its purchase to `userId`. */
   async claimPurchase(userId, {store, receipt}) {
-    const reference = await this.verifiers[store].parseReceipt(receipt);
-    const purchase = await this.#fetchPurchase(store, reference);
-    if (!purchase) {
-      throw createInvalidReceiptError();
-    }
-    if ((await this.#savePurchase(userId, purchase)) !== userId) {
+    const purchase = await this.stores.fetchPurchaseByReceipt(store, receipt);
+    await this.#savePurchase(userId, purchase);
+    if ((await findOwnerId(this.pool, store, purchase.purchaseId)) !== userId) {
       throw new HttpError(
         409,
         'purchase_in_use',
@@ -94,18 +80,20 @@ export class Entitlements {
     }
   }
 
-  /** Notifications can be late, repeated or reordered, so each one only triggers a query. */
   async handleNotification(store, request) {
-    const reference = await this.verifiers[store].parseNotification(request);
-    const purchase = reference && (await this.#fetchPurchase(store, reference));
+    const purchase = await this.stores.fetchPurchaseByNotification(
+      store,
+      request,
+    );
     if (!purchase) {
       return;
     }
-    const subscription =
-      (await findSubscription(this.pool, store, purchase.purchaseId)) ??
-      (await findSubscription(this.pool, store, purchase.replacedPurchaseId));
-    if (subscription) {
-      await this.#savePurchase(subscription.userId, purchase);
+    const userId =
+      (await findOwnerId(this.pool, store, purchase.purchaseId)) ??
+      (await findUserId(this.pool, purchase.buyerId)) ??
+      (await findOwnerId(this.pool, store, purchase.replacedPurchaseId));
+    if (userId) {
+      await this.#savePurchase(userId, purchase);
     }
   }
 
@@ -126,11 +114,7 @@ export class Entitlements {
   }
 
   #refreshSubscriptions(subscriptions) {
-    return Promise.all(
-      subscriptions.map(subscription =>
-        this.#refreshSubscription(subscription),
-      ),
-    );
+    return Promise.all(subscriptions.map(this.#refreshSubscription, this));
   }
 
   async #refreshSubscription(subscription) {
@@ -141,45 +125,43 @@ export class Entitlements {
       return;
     }
     try {
-      const purchase = await this.#fetchPurchase(store, subscription);
+      const purchase = await this.stores.fetchPurchase(store, subscription);
       if (purchase) {
         await this.#savePurchase(userId, purchase);
       } else if (subscription.expiresAt <= checkedAt) {
-        // Google forgets a purchase token 60 days after it expires.
-        await this.#savePurchase(userId, {...subscription, checkedAt});
+        // Google deletes a purchase token 60 days after it expires.
+        await this.#savePurchase(userId, {
+          ...subscription,
+          checkedAt,
+          isActive: false,
+        });
       }
     } catch (error) {
       this.log.warn({store, err: error}, 'Subscription check failed');
     }
   }
 
-  async #fetchPurchase(store, reference) {
-    const checkedAt = Date.now();
-    const purchase = await this.verifiers[store].fetchPurchase(reference);
-    return purchase && {...purchase, store, checkedAt};
-  }
-
-  /** Returns the id of the user who owns the purchase afterwards. */
   async #savePurchase(userId, purchase) {
-    const {store, purchaseId, isActive, checkedAt} = purchase;
-    const expiresAt = getEffectiveExpiry(purchase, checkedAt);
+    const {store, isActive, needsAcknowledgement, checkedAt} = purchase;
+    const expiresAt = getEffectiveExpiry(purchase);
+    // Google refunds a purchase that is not acknowledged in three days, so that is rechecked soon.
+    const nextCheckAt =
+      isActive && !needsAcknowledgement
+        ? Math.min(expiresAt, checkedAt + ACTIVE_CHECK_INTERVAL_MS)
+        : checkedAt + RETRY_INTERVAL_MS;
     await saveSubscription(this.pool, {
       ...purchase,
       userId,
       expiresAt,
-      nextCheckAt: isActive
-        ? Math.min(expiresAt, checkedAt + ACTIVE_CHECK_INTERVAL_MS)
-        : checkedAt + RETRY_INTERVAL_MS,
+      nextCheckAt,
     });
     await this.notifications.publish(this.pool, getAccessTopic(userId));
-    if (purchase.needsAcknowledgement) {
-      // Google allows three days, so the daily check retries a failure in time.
-      await this.verifiers[store]
+    if (needsAcknowledgement) {
+      await this.stores
         .acknowledgePurchase(purchase)
         .catch(error =>
           this.log.warn({store, err: error}, 'Acknowledgement failed'),
         );
     }
-    return (await findSubscription(this.pool, store, purchaseId))?.userId;
   }
 }

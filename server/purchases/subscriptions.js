@@ -26,13 +26,12 @@ export function readSubscriptions(client, userId) {
   );
 }
 
-export async function findSubscription(client, store, purchaseId) {
-  const [subscription] = await querySubscriptions(
-    client,
-    `SELECT ${COLUMNS} FROM subscriptions WHERE store = $1 AND purchase_id = $2`,
+export async function findOwnerId(client, store, purchaseId) {
+  const {rows} = await client.query(
+    'SELECT user_id FROM subscriptions WHERE store = $1 AND purchase_id = $2',
     [store, purchaseId],
   );
-  return subscription;
+  return rows[0]?.user_id;
 }
 
 /** Returns up to `limit` subscriptions that were active at their last check and due by `dueAt`. */

@@ -1,14 +1,13 @@
-import {createStoreUnavailableError} from './errors.js';
-
-const rejectAsUnavailable = () => Promise.reject(createStoreUnavailableError());
-
-const UNCONFIGURED_VERIFIER = {
-  parseReceipt: rejectAsUnavailable,
-  parseNotification: rejectAsUnavailable,
-  fetchPurchase: rejectAsUnavailable,
-};
-
-/** Returns a verifier for each store. One without credentials answers 503 and grants nothing. */
-export async function createVerifiers() {
-  return {apple: UNCONFIGURED_VERIFIER, google: UNCONFIGURED_VERIFIER};
+/** Returns the verifier of each store, or null for a store without credentials. */
+export async function createVerifiers({apple, google}) {
+  const verifiers = {apple: null, google: null};
+  if (apple) {
+    const {AppleVerifier} = await import('./AppleVerifier.js');
+    verifiers.apple = new AppleVerifier(apple);
+  }
+  if (google) {
+    const {GoogleVerifier} = await import('./GoogleVerifier.js');
+    verifiers.google = new GoogleVerifier(google);
+  }
+  return verifiers;
 }

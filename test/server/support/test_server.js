@@ -10,6 +10,13 @@ import {createServer} from '../../../server/create_server.js';
 import {migrateDatabase} from '../../../server/database/migrate.js';
 import {createVerifiers} from '../../../server/purchases/verifiers.js';
 
+export const TEST_ENVIRONMENT = {
+  ...DEV_ENVIRONMENT,
+  PUBLIC_URL: 'https://minuted.example',
+  // Never contacted: a test that sends mail passes a mailer or the address of its own inbox.
+  SMTP_URL: 'smtp://127.0.0.1:1',
+};
+
 export const createEmail = () => `user-${randomUUID()}@example.com`;
 
 /** Returns `{status, headers, body}`; `body` is parsed JSON, text or a Buffer, by content type. */
@@ -52,10 +59,8 @@ export async function startTestServer({
     : await createTemporaryDatabase();
   await migrateDatabase(databaseUrl);
   const config = readConfig({
-    ...DEV_ENVIRONMENT,
+    ...TEST_ENVIRONMENT,
     DATABASE_URL: databaseUrl,
-    PUBLIC_URL: 'https://minuted.example',
-    SMTP_URL: 'smtp://smtp.minuted.example',
     ...environment,
   });
   const sentMessages = [];
