@@ -1,4 +1,5 @@
 import {MAX_IMAGE_BYTES, MAX_IMAGE_SIDE_PX} from '../../../common/limits';
+import {flattenImage} from './flatten_image';
 
 const QUALITIES = [85, 72, 60];
 const SIZE_MARGIN = 0.95;
@@ -8,7 +9,7 @@ const SIZE_MARGIN = 0.95;
  * quality first, and the dimensions only if that is not enough.
  */
 export async function compressImage(imagePicker, source) {
-  const image = await imagePicker.openImage(source);
+  const image = await imagePicker.openImage(source, {flattenImage});
   try {
     let jpeg;
     for (const quality of QUALITIES) {
