@@ -11,6 +11,11 @@ beforeEach(() => {
   jest.replaceProperty(globalThis, '__DEV__', false);
   sendRequest = jest.fn(async () => ({status: 200, headers: new Map()}));
   globalThis.fetch = sendRequest;
+  // Outside Hermes, Sentry replaces the global `Promise`.
+  globalThis.HermesInternal = {
+    hasPromise: () => true,
+    enablePromiseRejectionTracker() {},
+  };
 });
 
 afterEach(() => {
