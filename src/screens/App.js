@@ -6,6 +6,7 @@ import {
 import {ErrorBoundary} from '../components/feedback/error_boundary';
 import {SaveFailureBanner} from '../components/feedback/save_failure_banner';
 import {ToastHost} from '../components/feedback/toast_host';
+import {ImageFlatteningHost} from '../components/images/image_flattening_host';
 import {KeyboardAvoidingArea} from '../components/keyboard/keyboard_avoiding_area';
 import {StoreContext, useStore} from '../components/store_context';
 import {ThemeProvider} from '../components/theme/theme_provider';
@@ -27,6 +28,7 @@ const AppContent = observer(() => {
         </ErrorBoundary>
         <SaveFailureBanner />
         <ToastHost />
+        <ImageFlatteningHost />
       </KeyboardAvoidingArea>
     </ThemeProvider>
   );

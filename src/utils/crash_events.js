@@ -15,12 +15,11 @@ const BUNDLE_FILE_PATTERN =
   /\/(index\.android\.bundle|main\.jsbundle|[\w-]+-[\da-f]{32}\.js)$/;
 
 // A line of a multi-line message can parse as a frame, and a frame can name the page's URL.
+// Function names are therefore dropped too; source maps restore them.
 function sanitizeFrames(frames = []) {
   return frames
     .filter(frame => BUNDLE_FILE_PATTERN.test(frame.filename))
-    .map(frame =>
-      pick(frame, ['filename', 'function', 'lineno', 'colno', 'in_app']),
-    );
+    .map(frame => pick(frame, ['filename', 'lineno', 'colno', 'in_app']));
 }
 
 function sanitizeException({type, mechanism = {}, stacktrace}) {
