@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit';
 import {useState} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
@@ -45,6 +46,19 @@ function findChipFragments(text, lines) {
   });
 }
 
+/** Returns the rectangle of each of `fragments`, or null if `widths` lacks one of their strings. */
+function computeChipRects(fragments, widths) {
+  const rects = fragments.map(({line, chipText, linePrefix}) =>
+    getChipRect({
+      x: widths.get(linePrefix) - widths.get(chipText),
+      width: widths.get(chipText),
+      centerY: line.y + line.height / 2,
+      lineHeight: line.height,
+    }),
+  );
+  return rects.some(rect => Number.isNaN(rect.x)) ? null : rects;
+}
+
 /**
  * Draws the chips behind a `Text` whose `onTextLayout` reported `lines`. A nested `Text` has no
  * frame and no corner radius, and an inline `View` would change the line breaks. So a hidden `Text`
@@ -53,49 +67,37 @@ function findChipFragments(text, lines) {
 export function ChipBackgrounds({lines, textStyle, allowFontScaling}) {
   const theme = useTheme();
   const [widths, setWidths] = useState(() => new Map());
+  const [rects, setRects] = useState([]);
   const text = joinLines(lines);
   const fragments = findChipFragments(text, lines);
   const startEdge = isRightToLeft(text) ? 'right' : 'left';
+
+  // The previous rectangles stay until new strings are measured, so typing does not flicker.
+  const measuredRects = computeChipRects(fragments, widths);
+  if (measuredRects && !isEqual(measuredRects, rects)) {
+    setRects(measuredRects);
+  }
 
   const storeWidths = ({nativeEvent}) =>
     setWidths(
       new Map(nativeEvent.lines.map(line => [line.text.trimEnd(), line.width])),
     );
 
-  // While a tag is being typed, its previous width applies until the new one is measured.
-  const getWidth = string =>
-    widths.get(string) ?? widths.get(string.slice(0, -1));
-
-  const renderChip = ({line, chipText, linePrefix}, index) => {
-    const width = getWidth(chipText);
-    const x = getWidth(linePrefix) - width;
-    if (Number.isNaN(x)) {
-      return null;
-    }
-    const rect = getChipRect({
-      x,
-      width,
-      centerY: line.y + line.height / 2,
-      lineHeight: line.height,
-    });
-    return (
-      <Svg
-        key={index}
-        testID="chip-background"
-        width={Math.ceil(rect.width)}
-        height={Math.ceil(rect.height)}
-        style={[styles.chip, {top: rect.y, [startEdge]: rect.x}]}>
-        <Path
-          d={formatChipPath({...rect, x: 0, y: 0})}
-          fill={theme.chipBackground}
-        />
-      </Svg>
-    );
-  };
-
   return (
     <View aria-hidden style={styles.layer}>
-      {fragments.map(renderChip)}
+      {rects.map((rect, index) => (
+        <Svg
+          key={index}
+          testID="chip-background"
+          width={Math.ceil(rect.width)}
+          height={Math.ceil(rect.height)}
+          style={[styles.chip, {top: rect.y, [startEdge]: rect.x}]}>
+          <Path
+            d={formatChipPath({...rect, x: 0, y: 0})}
+            fill={theme.chipBackground}
+          />
+        </Svg>
+      ))}
       <Text
         testID="chip-measurement"
         allowFontScaling={allowFontScaling}

@@ -6,6 +6,7 @@ const RTL_PATTERN =
 const STRONG_PATTERN = /[\p{L}\u200e\u200f]/u;
 const LAST_STRONG_PATTERN = /([\p{L}\u200e\u200f])[^\p{L}\u200e\u200f]*$/u;
 const STRONG_OR_DIGIT_PATTERN = /(\p{Nd})|[\p{L}\u200e\u200f]/u;
+const LOOKBEHIND_LENGTH = 200;
 
 /** Tells whether the first strongly directional character of `text` is right-to-left. */
 export function isRightToLeft(text) {
@@ -24,7 +25,7 @@ export function isInsideReversedRun(text, offset) {
   if (!next || !(nextDigit || isReversed(next))) {
     return false;
   }
-  const previous = LAST_STRONG_PATTERN.exec(text.slice(0, offset))?.[1];
+  const previous = LAST_STRONG_PATTERN.exec(text.slice(Math.max(0, offset - LOOKBEHIND_LENGTH), offset))?.[1];
   return previous !== undefined && isReversed(previous);
 }
 
