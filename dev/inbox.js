@@ -4,6 +4,7 @@ import {callbackify} from 'node:util';
 import fastify from 'fastify';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
+import {inboxRoutes} from './inbox_routes.js';
 
 const HOST = '127.0.0.1';
 const MAX_MESSAGE_COUNT = 1000;
@@ -28,9 +29,7 @@ export async function startInbox(port) {
   }
 
   const httpServer = fastify({forceCloseConnections: true});
-  httpServer.get('/messages', async ({query: {to}}) =>
-    messages.filter(message => !to || message.to === to.toLowerCase()),
-  );
+  httpServer.register(inboxRoutes, {messages});
   const url = await httpServer.listen({host: HOST, port});
 
   const smtpServer = new SMTPServer({

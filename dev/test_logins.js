@@ -4,8 +4,8 @@ import {SIGN_IN_LIMITS} from '../server/auth/limits.js';
 
 export const TEST_LOGINS = [
   {email: 'pro@example.com', description: 'Pro, like any pro…@example.com'},
-  {email: 'free@example.com', description: 'free, like any other address'},
-  {email: 'limited@example.com', description: 'free, with sign-in rate limits'},
+  {email: 'free@example.com', description: 'Free, like any other address'},
+  {email: 'limited@example.com', description: 'Free, with sign-in rate limits'},
 ];
 
 /** Exempts every IP address, and every email address but `limited…`. */

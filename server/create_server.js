@@ -16,6 +16,7 @@ import {webClientRoutes} from './http/web_client.js';
 import {imageRoutes} from './images/routes.js';
 import {linkRoutes} from './links/routes.js';
 import {addMaintenance} from './maintenance.js';
+import {pageRoutes} from './pages/routes.js';
 import {Entitlements} from './purchases/Entitlements.js';
 import {purchaseRoutes} from './purchases/routes.js';
 import {syncRoutes} from './sync/routes.js';
@@ -81,6 +82,7 @@ export async function createServer({
   server.register(syncRoutes);
   server.register(imageRoutes);
   server.register(linkRoutes);
+  server.register(pageRoutes);
   server.register(webClientRoutes, {webDirectory});
   return server;
 }

@@ -58,7 +58,7 @@ export function addCodes(server, {mailer, signInLimits}) {
        SET code_hash = $2, attempt_count = 0, expires_at = excluded.expires_at`,
       [hashEmail(email), hashCode(email, code), CODE_LIFETIME_MINUTES],
     );
-    const message = await renderCodeEmail({code, publicUrl: config.publicUrl});
+    const message = renderCodeEmail({code, publicUrl: config.publicUrl});
     try {
       await mailer.sendMail({...message, from: config.mailFrom, to: email});
     } catch (error) {
