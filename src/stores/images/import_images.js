@@ -8,7 +8,7 @@ const LIMIT_MESSAGE = `An entry holds at most ${MAX_IMAGES_PER_ENTRY} images`;
 function formatFailures({unreadableCount, unsavedCount, excessCount}) {
   return [
     unreadableCount > 0 &&
-      `${formatCount(unreadableCount, 'file')} could not be read as an image`,
+      `${formatCount(unreadableCount, 'file')} could not be read as ${unreadableCount === 1 ? 'an image' : 'images'}`,
     unsavedCount > 0 &&
       `${formatCount(unsavedCount, 'image')} could not be saved. Free some storage and try again`,
     excessCount > 0 &&
