@@ -1,0 +1,200 @@
+import {clamp} from 'es-toolkit';
+import {action, makeObservable, observableRef, observableStruct} from 'mobx';
+import {findPartitionIndex} from '../../utils/binary_search';
+import {
+  FOOTER_HEIGHT,
+  getHeadingHeight,
+  getLineHeight,
+  ROW_PADDING_TOP,
+} from './row_metrics';
+
+const CARET_BOTTOM_MARGIN = 48;
+// The next page is read when fewer rows than this lie beyond the first visible one.
+const MIN_PREFETCH_ROW_COUNT = 60;
+const MAX_PREFETCH_ROW_COUNT = 500;
+
+/**
+ * The geometry of the entry list: places the text input over the active row, keeps the caret
+ * visible while the user writes, and requests pages as the list scrolls.
+ */
+export class Viewport {
+  /** The FlashList's ref. */
+  list = null;
+  /** `{row, getHeight(), getLineTop(offset)}` of the edited row, while it is rendered. */
+  activeText = null;
+  /** Passes a scroll event to the list and to this viewport. */
+  reportScroll = null;
+  scrollOffset = 0;
+  /** The input's `{top, height}` in the scrolled content. */
+  inputFrame = {
+    top: getHeadingHeight() + ROW_PADDING_TOP,
+    height: getLineHeight(),
+  };
+  /** The day of the rows at the top edge; null while their own heading is in view. */
+  pinnedDay = null;
+
+  #editor;
+  #isFollowingCaret;
+
+  constructor(editor) {
+    this.#editor = editor;
+    this.#isFollowingCaret = editor.hasCaret;
+    makeObservable(this, {
+      inputFrame: observableStruct,
+      pinnedDay: observableRef,
+      handleScroll: action,
+      updateLayout: action,
+    });
+  }
+
+  get height() {
+    return this.list.getWindowSize().height;
+  }
+
+  /** False until the list has laid out the editor's current rows. */
+  get hasLayout() {
+    const {list} = this;
+    return (
+      list?.props.data === this.#editor.window.rows &&
+      list.getLayout(0) !== undefined
+    );
+  }
+
+  handleEditorEvent(type) {
+    this.#isFollowingCaret = type !== 'external';
+    this.scheduleUpdate();
+  }
+
+  scheduleUpdate() {
+    queueMicrotask(() => this.updateLayout());
+  }
+
+  handleScroll(offset) {
+    const previousOffset = this.scrollOffset;
+    this.scrollOffset = offset;
+    if (!this.hasLayout) {
+      return;
+    }
+    if (this.#isFollowingCaret) {
+      const isLeavingCaret =
+        (this.#findCaretOffset() - offset) * (offset - previousOffset) < -1;
+      this.#isFollowingCaret = !isLeavingCaret;
+    }
+    this.#updateTopRow();
+  }
+
+  stopFollowingCaret() {
+    this.#isFollowingCaret = false;
+  }
+
+  updateLayout() {
+    if (!this.hasLayout) {
+      return;
+    }
+    const {activeRow, editedRow} = this.#editor;
+    this.inputFrame = {
+      top: this.getTextTop(activeRow),
+      height: this.#getActiveText()?.getHeight() || this.inputFrame.height,
+    };
+    if (editedRow && this.#isFollowingCaret) {
+      this.scrollTo(this.#findCaretOffset());
+    }
+  }
+
+  handleCommit() {
+    this.updateLayout();
+    this.handleScroll(this.scrollOffset);
+  }
+
+  getTextTop(row) {
+    const {window} = this.#editor;
+    const index = window.getIndex(row);
+    const headingHeight = window.hasDateHeading(index) ? getHeadingHeight() : 0;
+    return this.list.getLayout(index).y + headingHeight + ROW_PADDING_TOP;
+  }
+
+  getContentHeight() {
+    return this.list.getChildContainerDimensions().height;
+  }
+
+  /** Returns the index of the row at `contentY`, or of the nearest one. */
+  getIndexAt(contentY) {
+    return findPartitionIndex(
+      this.#editor.window.rows.length - 1,
+      index => this.list.getLayout(index + 1).y <= contentY,
+    );
+  }
+
+  getRowAt(contentY) {
+    return this.#editor.window.rows[this.getIndexAt(contentY)];
+  }
+
+  clampOffset(offset) {
+    const maxOffset = this.getContentHeight() + FOOTER_HEIGHT - this.height;
+    return Math.max(0, Math.min(offset, maxOffset));
+  }
+
+  scrollTo(offset) {
+    if (Math.abs(offset - this.scrollOffset) >= 1) {
+      this.scrollOffset = this.clampOffset(offset);
+      this.list.scrollToOffset({offset: this.scrollOffset, animated: false});
+    }
+  }
+
+  revealRow(row) {
+    const {y, height} = this.list.getLayout(this.#editor.window.getIndex(row));
+    this.scrollTo(this.#findOffsetShowing(y, y + height));
+  }
+
+  #getActiveText() {
+    return this.activeText?.row === this.#editor.activeRow
+      ? this.activeText
+      : null;
+  }
+
+  /** Returns the scroll offset nearest to the current one that shows `top` to `bottom`. */
+  #findOffsetShowing(top, bottom) {
+    const margin = Math.min(CARET_BOTTOM_MARGIN, this.height / 8);
+    return Math.max(
+      0,
+      bottom + margin - this.height,
+      Math.min(this.scrollOffset, top - getHeadingHeight()),
+    );
+  }
+
+  #findCaretOffset() {
+    const {activeRow, caret, window} = this.#editor;
+    const {top} = this.inputFrame;
+    const {y, height} = this.list.getLayout(window.getIndex(activeRow));
+    const rowOffset = this.#findOffsetShowing(top, y + height);
+    if (rowOffset === this.scrollOffset || height < this.height / 2) {
+      return rowOffset;
+    }
+    // The input scrolls to the moving end of a text selection by itself.
+    if (caret.start !== caret.end) {
+      return this.scrollOffset;
+    }
+    const lineTop = top + (this.#getActiveText()?.getLineTop(caret.end) ?? 0);
+    return this.#findOffsetShowing(lineTop, lineTop + getLineHeight());
+  }
+
+  #updateTopRow() {
+    const {window, loader} = this.#editor;
+    const rowCount = window.rows.length;
+    const index = this.getIndexAt(this.scrollOffset + getHeadingHeight() / 2);
+    const isPinned = this.scrollOffset > 0 || window.hasMore(-1);
+    this.pinnedDay = isPinned ? window.getDayAt(index) : null;
+
+    const prefetchRowCount = clamp(
+      rowCount / 3,
+      MIN_PREFETCH_ROW_COUNT,
+      MAX_PREFETCH_ROW_COUNT,
+    );
+    if (window.hasMore(-1) && index < prefetchRowCount) {
+      loader.loadPage(-1);
+    }
+    if (window.hasMore(1) && rowCount - index < prefetchRowCount) {
+      loader.loadPage(1);
+    }
+  }
+}

@@ -1,0 +1,38 @@
+import {observer} from 'mobx-react';
+import {useMemo, useRef} from 'react';
+import {EntryText} from '../entry/entry_text';
+import {useEditorContext} from './editor_context';
+import {findLineTop} from './text_lines';
+import {useActiveText} from './use_active_text';
+
+/** The text of `row`. It stores its line boxes in `linesRef`. */
+export const RowText = observer(({row, isActive, linesRef, ...textProps}) => {
+  const {viewport} = useEditorContext();
+  const heightRef = useRef(0);
+  useActiveText(
+    useMemo(
+      () =>
+        isActive && {
+          row,
+          getHeight: () => heightRef.current,
+          getLineTop: offset => findLineTop(linesRef.current, offset),
+        },
+      [row, isActive, linesRef],
+    ),
+  );
+
+  return (
+    <EntryText
+      text={row.text}
+      isActive={isActive}
+      onTextLayout={({nativeEvent}) => (linesRef.current = nativeEvent.lines)}
+      onLayout={({nativeEvent}) => {
+        heightRef.current = nativeEvent.layout.height;
+        if (isActive) {
+          viewport.updateLayout();
+        }
+      }}
+      {...textProps}
+    />
+  );
+});

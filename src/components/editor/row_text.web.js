@@ -1,0 +1,100 @@
+import {useLayoutState} from '@shopify/flash-list';
+import {reaction} from 'mobx';
+import {useLayoutEffect, useMemo, useReducer, useRef} from 'react';
+import {EntryText} from '../entry/entry_text';
+import {findStyledRanges, splitByRanges} from '../entry/text_segments';
+import {measureCaret} from './text_geometry';
+import {useActiveText} from './use_active_text';
+
+const splitText = (text, isActive) =>
+  splitByRanges(0, text.length, findStyledRanges(text, isActive));
+
+const describeParts = parts => parts.map(part => Boolean(part.range)).join();
+
+/** Writes `parts` of `text` to the text nodes of `element`, which has one node per part. */
+function writeTextNodes(element, text, parts) {
+  const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  for (const {start, end} of parts) {
+    const node = walker.nextNode();
+    const data = text.slice(start, end);
+    if (node.data !== data) {
+      node.data = data;
+    }
+  }
+}
+
+/**
+ * The text of `row`. A keystroke that adds or removes no chip is written straight to the text
+ * nodes, because a React render would cost about as much as the rest of the keystroke.
+ */
+export function RowText({row, isActive, onPressTag}) {
+  const elementRef = useRef(null);
+  const {current: state} = useRef({isPatched: false, height: 0, row: null});
+  const [renderCount, forceRender] = useReducer(count => count + 1, 0);
+  const [, setLayoutState] = useLayoutState(null);
+  const {text} = row.entry;
+
+  useLayoutEffect(() => {
+    const element = elementRef.current;
+    if (state.isPatched) {
+      // React skips a text node whose string equals the one that it rendered last.
+      writeTextNodes(element, text, splitText(text, isActive));
+      state.isPatched = false;
+    }
+  });
+
+  useLayoutEffect(() => {
+    if (!isActive) {
+      state.row = null;
+      return reaction(
+        () => row.text,
+        () => forceRender(),
+      );
+    }
+    const element = elementRef.current;
+    const measureHeight = () => {
+      const height = element.offsetHeight;
+      if (state.row === row && state.height !== height) {
+        setLayoutState(null);
+      }
+      Object.assign(state, {row, height});
+    };
+    const renderedParts = describeParts(splitText(row.entry.text, true));
+    measureHeight();
+    return reaction(
+      () => row.text,
+      newText => {
+        const parts = splitText(newText, true);
+        if (describeParts(parts) === renderedParts) {
+          writeTextNodes(element, newText, parts);
+          state.isPatched = true;
+          measureHeight();
+        } else {
+          forceRender();
+        }
+      },
+    );
+  }, [row, isActive, renderCount, state, setLayoutState]);
+
+  useActiveText(
+    useMemo(
+      () =>
+        isActive && {
+          row,
+          getHeight: () => elementRef.current.offsetHeight,
+          getLineTop: offset =>
+            measureCaret(elementRef.current, row.entry.text, offset).y,
+        },
+      [row, isActive],
+    ),
+  );
+
+  return (
+    <EntryText
+      ref={elementRef}
+      text={text}
+      isActive={isActive}
+      onPressTag={onPressTag}
+    />
+  );
+}
