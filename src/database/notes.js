@@ -44,3 +44,13 @@ export async function readNoteSummary(database, noteId) {
   const [summary] = await querySummaries(database, 'noteId = ?', [noteId]);
   return summary;
 }
+
+/** Reads the stored row of `noteId`, if any, and in `hasEntries` whether the note is displayed. */
+export async function readNoteRow(database, noteId) {
+  const [row] = await database.executeQuery(
+    `SELECT *, EXISTS (SELECT 1 FROM note_summaries WHERE noteId = notes.id) AS hasEntries
+      FROM notes WHERE id = ?`,
+    [noteId],
+  );
+  return row;
+}

@@ -1,4 +1,4 @@
-import {readNoteSummary} from '../../database/notes';
+import {readNoteRow} from '../../database/notes';
 import {readLiveNoteRecords, readStoredRecords} from '../../database/records';
 import {createId} from '../../utils/ids';
 import {createAdjacentSortKey} from '../../utils/sort_keys';
@@ -48,11 +48,11 @@ export async function undoNoteDeletion(repository, deletedRecords) {
 /** Makes the note row a tombstone if the note has no displayed entry, and live if it has one. */
 export async function reconcileNoteRow(repository, noteId) {
   await repository.flush();
-  const {database} = repository;
-  const {notes} = await readStoredRecords(database, {notes: [{id: noteId}]});
-  const hasEntries = Boolean(await readNoteSummary(database, noteId));
-  if (notes.some(note => (note.deletedAt === null) !== hasEntries)) {
-    const fields = hasEntries ? LIVE_FIELDS : createTombstoneFields('empty');
-    await repository.saveChanges(assignFields({notes}, fields));
+  const note = await readNoteRow(repository.database, noteId);
+  if (note && (note.deletedAt === null) !== Boolean(note.hasEntries)) {
+    const fields = note.hasEntries
+      ? LIVE_FIELDS
+      : createTombstoneFields('empty');
+    await repository.saveChanges({notes: [{...note, ...fields}]});
   }
 }
