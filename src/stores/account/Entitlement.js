@@ -1,4 +1,3 @@
-import {clamp} from 'es-toolkit/math/clamp';
 import {noop} from 'es-toolkit/function/noop';
 import {reaction} from 'mobx';
 import {DAY_MS, MINUTE_MS} from '../../../common/time';
@@ -6,7 +5,7 @@ import {createTaskQueue} from '../../utils/task_queue';
 import {applyProfile} from './account_state';
 import {Session} from './Session';
 
-const OVERDUE_REFRESH_INTERVAL_MS = MINUTE_MS;
+const RETRY_DELAY_MS = MINUTE_MS;
 
 function applyUnconfirmedExpiry(state) {
   const {proActive, proExpiresAt} = state.profile;
@@ -20,75 +19,94 @@ function applyUnconfirmedExpiry(state) {
  * Adds the Pro entitlement, as the server last reported it. Passing `proExpiresAt` starts a
  * refresh, and only the outcome of that ends Pro, so a renewal is never shown as a lapse.
  */
-export const Entitlement = Session.views(self => ({
-  get isPro() {
-    return Boolean(self.state.profile?.proActive) && !self.isExpiryUnconfirmed;
-  },
-  get proExpiresAt() {
-    return self.state.profile?.proExpiresAt ?? null;
-  },
-  /** True if `proExpiresAt` has passed and the server could not be asked about a renewal. */
-  get isExpiryUnconfirmed() {
-    return Boolean(self.state.profile?.isExpiryUnconfirmed);
-  },
-})).actions(self => {
-  // Requests run in order, so an older response cannot overwrite a newer one.
-  const enqueueRequest = createTaskQueue();
-  let queuedRefresh = null;
-  let timer;
-
-  function scheduleRefresh() {
-    clearTimeout(timer);
-    const {proActive, proExpiresAt} = self.state.profile ?? {};
-    if (self.root.databaseName && proActive && proExpiresAt !== null) {
-      const remainingMs = clamp(proExpiresAt - Date.now(), 0, DAY_MS);
-      timer = setTimeout(
-        self.refreshEntitlement,
-        remainingMs || OVERDUE_REFRESH_INTERVAL_MS,
+export const Entitlement = Session.volatile(() => ({isRefreshing: false}))
+  .views(self => ({
+    get isPro() {
+      return (
+        Boolean(self.state.profile?.proActive) && !self.isExpiryUnconfirmed
       );
-    }
-  }
+    },
+    get proExpiresAt() {
+      return self.state.profile?.proExpiresAt ?? null;
+    },
+    /** True if `proExpiresAt` has passed and the server could not be asked about a renewal. */
+    get isExpiryUnconfirmed() {
+      return Boolean(self.state.profile?.isExpiryUnconfirmed);
+    },
+  }))
+  .actions(self => {
+    // Requests run in order, so an older response cannot overwrite a newer one.
+    const enqueueRequest = createTaskQueue();
+    let queuedRefresh = null;
+    let timer;
 
-  const saveProfile = account =>
-    self.updateUserState(account.userId, state => applyProfile(state, account));
-
-  async function fetchEntitlement() {
-    queuedRefresh = null;
-    await self.reloadState();
-    const {api, databaseName, userId} = self;
-    const isDatabaseOpen = () => self.root.databaseName === databaseName;
-    if (userId === null || !isDatabaseOpen()) {
-      return;
-    }
-    try {
-      saveProfile(await api.sendRequest('GET', '/account'));
-    } catch {
-      if (isDatabaseOpen()) {
-        self.updateUserState(userId, applyUnconfirmedExpiry);
+    function getRefreshDelay() {
+      const {proActive, proExpiresAt} = self.state.profile;
+      if (self.root.purchases.isUnconfirmed) {
+        return RETRY_DELAY_MS;
       }
-    } finally {
-      scheduleRefresh();
+      if (!proActive || proExpiresAt === null) {
+        return null;
+      }
+      const remainingMs = proExpiresAt - Date.now();
+      // `setTimeout` overflows at about 25 days.
+      return remainingMs > 0 ? Math.min(remainingMs, DAY_MS) : RETRY_DELAY_MS;
     }
-  }
 
-  return {
-    startEntitlementRefresh() {
-      [
-        reaction(
-          () => self.root.databaseName,
-          databaseName => databaseName && self.refreshEntitlement(),
-        ),
-        reaction(() => self.state.profile, scheduleRefresh),
-        self.services.lifecycle.subscribe(
-          state => state === 'foreground' && self.refreshEntitlement(),
-        ),
-        () => clearTimeout(timer),
-      ].forEach(cleanup => self.addCleanup(cleanup));
-    },
-    /** Asks the server for the entitlement, if a user is signed in. Never rejects. */
-    refreshEntitlement() {
-      queuedRefresh ??= enqueueRequest(fetchEntitlement).catch(noop);
-      return queuedRefresh;
-    },
-  };
-});
+    function scheduleRefresh() {
+      clearTimeout(timer);
+      const delayMs =
+        self.isSignedIn && self.root.databaseName && getRefreshDelay();
+      if (delayMs) {
+        timer = setTimeout(self.refreshEntitlement, delayMs);
+      }
+    }
+
+    const saveProfile = account =>
+      self.updateUserState(account.userId, state =>
+        applyProfile(state, account),
+      );
+
+    async function fetchEntitlement() {
+      queuedRefresh = null;
+      await self.reloadState();
+      const {api, databaseName, userId} = self;
+      const isDatabaseOpen = () => self.root.databaseName === databaseName;
+      if (userId === null || !isDatabaseOpen()) {
+        return;
+      }
+      self.setValues({isRefreshing: true});
+      try {
+        const account = await api.sendRequest('GET', '/account');
+        saveProfile(await self.root.purchases.submitPurchase(api, account));
+      } catch {
+        if (isDatabaseOpen()) {
+          self.updateUserState(userId, applyUnconfirmedExpiry);
+        }
+      } finally {
+        self.setValues({isRefreshing: false});
+        scheduleRefresh();
+      }
+    }
+
+    return {
+      startEntitlementRefresh() {
+        [
+          reaction(
+            () => self.root.databaseName,
+            databaseName => databaseName && self.refreshEntitlement(),
+          ),
+          reaction(() => self.state.profile, scheduleRefresh),
+          self.services.lifecycle.subscribe(
+            state => state === 'foreground' && self.refreshEntitlement(),
+          ),
+          () => clearTimeout(timer),
+        ].forEach(cleanup => self.addCleanup(cleanup));
+      },
+      /** Asks the server for the entitlement, if a user is signed in. Never rejects. */
+      refreshEntitlement() {
+        queuedRefresh ??= enqueueRequest(fetchEntitlement).catch(noop);
+        return queuedRefresh;
+      },
+    };
+  });

@@ -24,6 +24,10 @@ export const Session = FeatureStore.volatile(() => ({
     get email() {
       return self.state.profile?.email ?? null;
     },
+    /** The address of the selected database's owner, who may be signed out; null if anonymous. */
+    get ownerEmail() {
+      return getOwner(self.state, self.databaseName)?.email ?? null;
+    },
     get isSignedIn() {
       return self.userId !== null;
     },

@@ -10,14 +10,16 @@ export const INITIAL_STATE = {
   profile: null,
   databaseName: 'minuted',
   /**
-   * `{userId, email, isDeleted, lastNoteRowId}` by database name. `lastNoteRowId` identifies the
-   * newest note at sign-out. A database without an owner, or with a deleted one, is anonymous.
+   * `{userId, email, lastNoteRowId}` by database name. `lastNoteRowId` identifies the newest note
+   * at sign-out. A database is anonymous if it is absent, or if account deletion cleared `userId`.
    */
   owners: {},
   /** `{sourceName, targetName, afterRowId, isDismissed}`: notes that a user may move over. */
   noteOffers: [],
   /** Names of the databases whose files remain to be deleted. */
   discardedNames: [],
+  /** True from the start of a purchase until the server has confirmed or refused it. */
+  isPurchaseExpected: false,
 };
 
 const PROFILE_FIELDS = ['userId', 'email', 'proActive', 'proExpiresAt'];
@@ -26,19 +28,18 @@ const createDatabaseName = () => `minuted-${createId()}`;
 
 export function getOwner(state, databaseName) {
   const owner = state.owners[databaseName];
-  return owner && !owner.isDeleted ? owner : null;
+  return owner?.userId ? owner : null;
 }
 
 /**
  * Returns the name of the database that a sign-in opens: the user's own, else the selected one
- * if it is anonymous, else a new one. An equal `email` with another `userId` is the same person,
- * whose account was deleted on another device and then created again.
+ * if it is anonymous, else a new one. An equal `email` is the same person even if the server has
+ * recreated the account with another `userId`.
  */
 export function selectDatabaseName(state, {userId, email}) {
   const ownName = findKey(
     state.owners,
-    owner =>
-      !owner.isDeleted && (owner.userId === userId || owner.email === email),
+    owner => owner.userId === userId || owner.email === email,
   );
   const isSelectedOwned = getOwner(state, state.databaseName) !== null;
   return (
@@ -93,51 +94,55 @@ export const applySignOut = (state, lastNoteRowId) =>
   endSession(state, {lastNoteRowId});
 
 export const applyAccountDeletion = state =>
-  endSession(state, {email: null, isDeleted: true});
+  endSession(state, {userId: null, email: null});
 
-function discardDatabase(state, databaseName) {
+/** Marks `databaseName` for deletion and redirects the offers made to it to `successorName`. */
+function discardDatabase(state, databaseName, successorName) {
   return {
     ...state,
     owners: omit(state.owners, [databaseName]),
+    noteOffers: state.noteOffers
+      .map(offer =>
+        offer.targetName === databaseName
+          ? {...offer, targetName: successorName}
+          : offer,
+      )
+      .filter(offer => offer.sourceName !== offer.targetName),
     discardedNames: [...state.discardedNames, databaseName],
   };
 }
 
-/** Signs out and discards the selected database. Anonymous notes that were left aside reopen. */
+/** Signs out and discards the selected database. Anonymous notes that were not moved reopen. */
 export function applyDatabaseRemoval(state) {
-  const isTargetRemoved = offer => offer.targetName === state.databaseName;
-  const [reopenedOffer, ...anonymousOffers] = state.noteOffers.filter(
-    offer => isTargetRemoved(offer) && !getOwner(state, offer.sourceName),
+  const anonymousOffer = state.noteOffers.find(
+    offer =>
+      offer.targetName === state.databaseName &&
+      !getOwner(state, offer.sourceName),
   );
-  const databaseName = reopenedOffer?.sourceName ?? createDatabaseName();
+  const databaseName = anonymousOffer?.sourceName ?? createDatabaseName();
   return {
-    ...discardDatabase(state, state.databaseName),
+    ...discardDatabase(state, state.databaseName, databaseName),
     profile: null,
     databaseName,
-    noteOffers: [
-      ...state.noteOffers.filter(offer => !isTargetRemoved(offer)),
-      ...anonymousOffers.map(offer => ({...offer, targetName: databaseName})),
-    ],
   };
 }
 
 /** Ends the offer from `sourceName` once it has no notes left. An anonymous source is then empty. */
-export function applyOfferCompletion(state, sourceName) {
-  return {
-    ...(getOwner(state, sourceName)
-      ? state
-      : discardDatabase(state, sourceName)),
-    noteOffers: state.noteOffers.filter(
-      offer => offer.sourceName !== sourceName,
-    ),
-  };
+export function applyOfferCompletion(state, {sourceName, targetName}) {
+  const noteOffers = state.noteOffers.filter(
+    offer => offer.sourceName !== sourceName,
+  );
+  if (
+    getOwner(state, sourceName) ||
+    noteOffers.length === state.noteOffers.length
+  ) {
+    return {...state, noteOffers};
+  }
+  return discardDatabase({...state, noteOffers}, sourceName, targetName);
 }
 
-/** Declines the offer from `sourceName`. No sign-in reopens an anonymous source, so its offer stays. */
+/** Stops prompting for the offer from `sourceName`, which stays available in Settings. */
 export function applyOfferDismissal(state, sourceName) {
-  if (getOwner(state, sourceName)) {
-    return applyOfferCompletion(state, sourceName);
-  }
   return {
     ...state,
     noteOffers: state.noteOffers.map(offer =>
