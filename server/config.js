@@ -5,6 +5,9 @@ import * as z from 'zod';
 const MIN_SECRET_LENGTH = 32;
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
+export const isLoopbackUrl = url =>
+  LOOPBACK_HOSTNAMES.includes(new URL(url).hostname);
+
 const getMailboxAddress = mailbox => mailbox.match(/<(.+)>$/)?.[1] ?? mailbox;
 
 const createListSchema = itemSchema =>
@@ -29,8 +32,7 @@ const publicUrlSchema = z
   .transform(text => new URL(text))
   .refine(url => url.href === `${url.origin}/`, 'Expected an origin, no path')
   .refine(
-    url =>
-      url.protocol === 'https:' || LOOPBACK_HOSTNAMES.includes(url.hostname),
+    url => url.protocol === 'https:' || isLoopbackUrl(url),
     'Expected https, which the web client needs for its storage',
   )
   .transform(url => url.origin);
@@ -72,7 +74,7 @@ const SERVER_VARIABLES = {
       ],
       'Expected an IP address, a CIDR range, "loopback" or "uniquelocal"',
     ),
-  ).optional(),
+  ).default(['loopback']),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   EXPO_PUBLIC_SENTRY_DSN: z.url({protocol: /^https?$/}).optional(),
 };

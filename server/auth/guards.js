@@ -45,7 +45,11 @@ export function addGuards(server) {
   function watchAccess(request, endResponse) {
     const {shutdownSignal, notifications} = server;
     let isWatching = true;
-    const checkAccess = () => requirePro(request).catch(handleAccessLoss);
+    // A database outage is not a loss of access; the reconnection repeats the check.
+    const checkAccess = () =>
+      requirePro(request).catch(
+        error => error instanceof HttpError && handleAccessLoss(),
+      );
     const unsubscribe = notifications.subscribe(
       getAccessTopic(request.account.userId),
       checkAccess,

@@ -67,3 +67,13 @@ test('tells a rejected address from a mail outage, and logs neither address', as
   assert.match(log, /EENVELOPE/);
   assert.doesNotMatch(log, /example\.com/);
 });
+
+test('requires TLS for a remote mail server, unless its URL opts out', () => {
+  for (const [smtpUrl, expected] of [
+    ['smtp://mail.example:587', true],
+    ['smtp://mail.example:25?requireTLS=false', false],
+    ['smtp://localhost:25', false],
+  ]) {
+    assert.equal(createMailer(smtpUrl).options.requireTLS, expected);
+  }
+});

@@ -9,11 +9,13 @@ import {getWrongCode, verifyCode} from './support/codes.js';
 import {sendReceipt} from './support/purchases.js';
 import {createEmail, startTestServer} from './support/test_server.js';
 
-const app = await startTestServer({signInLimits: SIGN_IN_LIMITS});
+const app = await startTestServer({
+  signInLimits: SIGN_IN_LIMITS,
+  environment: {TRUSTED_PROXIES: '198.51.100.0/24'},
+});
 const proxiedApp = await startTestServer({
   databaseUrl: app.databaseUrl,
   signInLimits: SIGN_IN_LIMITS,
-  environment: {TRUSTED_PROXIES: 'loopback'},
 });
 beforeEach(() => advanceTime(app.pool, DAY_MS));
 after(() => proxiedApp.close().then(app.close));
@@ -63,7 +65,7 @@ test('sends an address 20 codes a day, and does not count refused requests', asy
   assert.equal(app.sentMessages.filter(({to}) => to === email).length, 20);
 });
 
-test('ignores X-Forwarded-For without trusted proxies', async () => {
+test('ignores X-Forwarded-For from a peer that is not a trusted proxy', async () => {
   assert.deepEqual(
     await countStatuses(32, index =>
       sendCode(app, {address: `192.0.2.${index}`}),
