@@ -1,32 +1,61 @@
-import {useEffect, useRef} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ToastHost} from '../feedback/toast_host';
 import {createStylesHook} from '../theme/theme';
 
 const MIN_TOP_MARGIN = 40;
+// The header has the Close button for keyboards and screen readers.
+const BACKDROP_PROPS = {accessible: false, 'aria-hidden': true, tabIndex: -1};
 
-export default function BottomSheet({header, footer, onClose, children}) {
+export default function BottomSheet({
+  title,
+  header,
+  footer,
+  onClose,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
+  const [resizeCount, setResizeCount] = useState(0);
   const sheetRef = useRef(null);
+  const onCloseRef = useRef(onClose);
+  useEffect(() => {
+    // The library's swipe handler keeps the callback of the first render.
+    onCloseRef.current = onClose;
+  });
   useEffect(() => {
     sheetRef.current.show();
   }, []);
+
+  // The library has no prop for the name that its modal needs in a browser.
+  const labelDialog = element =>
+    element?.closest('[aria-modal]').setAttribute('aria-label', title);
+
   return (
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
       defaultOverlayOpacity={0.4}
+      backdropProps={BACKDROP_PROPS}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
-      ExtraOverlayComponent={<ToastHost />}
-      onClose={() => onClose()}>
+      ExtraOverlayComponent={
+        <View
+          style={styles.overlay}
+          onLayout={() => setResizeCount(count => count + 1)}>
+          <ToastHost />
+        </View>
+      }
+      onClose={() => onCloseRef.current()}>
       <View
+        ref={Platform.OS === 'web' ? labelDialog : null}
         style={{
           maxHeight: height - insets.top - insets.bottom - MIN_TOP_MARGIN,
+          // After a resize, the library moves the sheet only if the sheet's own height changes.
+          marginBottom: resizeCount % 2,
         }}>
         {header}
         <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
@@ -37,6 +66,7 @@ export default function BottomSheet({header, footer, onClose, children}) {
 }
 
 const useStyles = createStylesHook(theme => ({
+  overlay: {...StyleSheet.absoluteFill, pointerEvents: 'box-none'},
   sheet: {
     maxWidth: 560,
     borderTopLeftRadius: 20,
