@@ -7,8 +7,8 @@ const UNSAFE_CHARACTER_PATTERN =
   /[/\\:*?"<>|#%\p{Cc}\p{Cs}\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 
-/** Builds a file name from the user's `title` that is valid everywhere: `title suffix.extension`. */
-export function createFileName(title, extension, suffix = '') {
+/** Turns the user's `title` into a file name, without extension, that is valid everywhere. */
+export function createBaseName(title) {
   const safeTitle = title
     .replace(UNSAFE_CHARACTER_PATTERN, ' ')
     .replace(/\s+/g, ' ')
@@ -21,9 +21,11 @@ export function createFileName(title, extension, suffix = '') {
     baseName += grapheme;
   }
   baseName = baseName.replace(/[ .]+$/, '') || 'Note';
-  const prefix = WINDOWS_DEVICE_PATTERN.test(baseName) ? 'Note ' : '';
-  return `${prefix}${baseName}${suffix}.${extension}`;
+  return WINDOWS_DEVICE_PATTERN.test(baseName) ? `Note ${baseName}` : baseName;
 }
+
+export const createFileName = (title, extension, suffix = '') =>
+  `${createBaseName(title)}${suffix}.${extension}`;
 
 /** Gives each of `files` a `name`; several files are numbered so that they sort in order. */
 export function assignFileNames(files, title, extension) {

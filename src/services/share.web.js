@@ -1,4 +1,4 @@
-import {delay} from 'es-toolkit';
+import {delay} from 'es-toolkit/promise/delay';
 
 // Chromium drops downloads beyond ten in a burst, and Safari all but the last of one task.
 const MAX_DOWNLOAD_COUNT = 10;

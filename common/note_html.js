@@ -1,0 +1,113 @@
+import {escape} from 'es-toolkit/string/escape';
+import {findLinkRanges} from './links.js';
+import {buildNoteCss} from './note_html_styles.js';
+import {
+  buildRows,
+  getGutterWidth,
+  getPhotoSize,
+  MISSING_PHOTO_LABEL,
+} from './snapshot.js';
+import {findTagRanges} from './tags.js';
+import {THEMES} from './themes.js';
+import {formatLongDate} from './time.js';
+
+// A longer entry may continue on the next page; moving it there whole would leave a large gap.
+const MAX_UNBROKEN_TEXT_LENGTH = 600;
+// Fits beside the widest gutter on A4.
+const PHOTO_COLUMN_WIDTH = 520;
+
+function renderText(text) {
+  const ranges = [...findTagRanges(text), ...findLinkRanges(text)].sort(
+    (left, right) => left.start - right.start,
+  );
+  let html = '';
+  let index = 0;
+  for (const {start, end, url} of ranges) {
+    if (start >= index) {
+      const content = escape(text.slice(start, end));
+      html += escape(text.slice(index, start));
+      html += url
+        ? `<a href="${escape(url)}" rel="nofollow noreferrer ugc">${content}</a>`
+        : `<span class="tag">${content}</span>`;
+      index = end;
+    }
+  }
+  return html + escape(text.slice(index));
+}
+
+function renderPhotos(images, {getImageUri, imageLoading}) {
+  const photos = images.map(image => {
+    const {width, height} = getPhotoSize(
+      image,
+      images.length,
+      PHOTO_COLUMN_WIDTH,
+    );
+    const uri = getImageUri(image);
+    return uri
+      ? `<img src="${escape(uri)}" width="${width}" height="${height}" loading="${imageLoading}" alt="Photo">`
+      : `<div class="missing" style="width:${width}px;height:${height}px">${MISSING_PHOTO_LABEL}</div>`;
+  });
+  return `<div class="photos">${photos.join('')}</div>`;
+}
+
+function renderRow({entry: {time, text, images}, day, sourceTitle}, options) {
+  return [
+    `<div class="${text.length > MAX_UNBROKEN_TEXT_LENGTH ? 'row long' : 'row'}">`,
+    day && `<h2>${formatLongDate(day)}</h2>`,
+    sourceTitle && `<h3><bdi>${escape(sourceTitle)}</bdi></h3>`,
+    '<div class="entry">',
+    time && `<span class="time">${escape(time)}</span>`,
+    text && `<p dir="auto">${renderText(text)}</p>`,
+    images.length > 0 && renderPhotos(images, options),
+    '</div></div>',
+  ]
+    .filter(Boolean)
+    .join('');
+}
+
+const renderHeader = ({title, subtitle}) =>
+  `<header><h1>${escape(title)}</h1><p>${escape(subtitle)}</p></header>`;
+
+/** Wraps `bodyHtml` in a document. `title` is text; the other values are trusted markup. */
+export function renderDocument({title, headHtml, css, bodyHtml}) {
+  return `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="format-detection" content="telephone=no">
+<title>${escape(title)}</title>
+<style>${css}</style>
+${headHtml}
+</head>
+<body>${bodyHtml}</body>
+</html>`;
+}
+
+/**
+ * Renders `snapshot` as the script-free document of a PDF or a share page. `getImageUri(image)`
+ * returns a photo's URI, or nothing if it is unavailable. `headHtml` must load the theme's fonts.
+ */
+export function renderNoteHtml(
+  {theme, header, entries},
+  {
+    title,
+    getImageUri,
+    marginMode,
+    paper,
+    headHtml,
+    footerHtml = '',
+    imageLoading = 'eager',
+  },
+) {
+  const gutterWidth = getGutterWidth(entries);
+  const rows = buildRows(entries).map(row =>
+    renderRow(row, {getImageUri, imageLoading}),
+  );
+  return renderDocument({
+    title,
+    headHtml,
+    css: buildNoteCss(THEMES[theme], {gutterWidth, marginMode, paper}),
+    bodyHtml: `<main>${header ? renderHeader(header) : ''}${rows.join('')}</main>${footerHtml}`,
+  });
+}

@@ -1,0 +1,46 @@
+export {loadFontCss} from './font_css';
+
+export const FILE_LIMITS = {
+  entryCount: Infinity,
+  textLength: Infinity,
+  imageCount: Infinity,
+};
+
+export const getMarginMode = () =>
+  'CSSMarginRule' in window ? 'marginBoxes' : 'padding';
+
+/** Returns the object URL `uri` itself, because the frame has the origin of the app. */
+export const embedImage = async uri => uri;
+
+function loadFrame(frame, html) {
+  frame.title = 'PDF export';
+  frame.style.cssText =
+    'position:fixed;top:0;right:100%;width:800px;height:600px;border:0;visibility:hidden';
+  frame.srcdoc = html;
+  return new Promise(resolve => {
+    frame.addEventListener('load', resolve, {once: true});
+    document.body.append(frame);
+  });
+}
+
+/** Opens the browser's print dialog for `html`. The frame lives until `task` is cancelled. */
+export async function convertHtml(html, {task}) {
+  const frame = document.createElement('iframe');
+  // Mobile browsers return from `print` at once and read the frame later.
+  task.addCleanup(() => frame.remove());
+  await loadFrame(frame, html);
+  const {fonts, title} = frame.contentDocument;
+  await Promise.all([...fonts].map(face => face.load()));
+  task.throwIfCancelled();
+
+  // The browser names the file after the title of the top-level document.
+  const appTitle = document.title;
+  const restoreTitle = () => {
+    if (document.title === title) {
+      document.title = appTitle;
+    }
+  };
+  document.title = title;
+  task.addCleanup(restoreTitle);
+  frame.contentWindow.print();
+}
