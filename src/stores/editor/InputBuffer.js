@@ -31,7 +31,7 @@ export class InputBuffer {
   #editor;
   #onWrite;
   #generation = 0;
-  /** By marker, each `{text, entryId}` that the input may hold now. */
+  /** By marker, each `{text, entryId, entryText}` that the input may hold now. */
   #snapshots = new Map();
   #entryId = null;
   #caret = null;
@@ -132,7 +132,8 @@ export class InputBuffer {
     this.text = text;
     this.#entryId = entryId;
     this.#caret = this.#editor.caret;
-    this.#snapshots.set(getMarker(text), {text, entryId});
+    const entryText = this.#editor.window.getRow(entryId).entry.text;
+    this.#snapshots.set(getMarker(text), {text, entryId, entryText});
   }
 
   #writeSelection() {
@@ -177,24 +178,26 @@ export class InputBuffer {
 
   #applyDifference(snapshot, row, text, caretOffset) {
     const activeStart = getActiveStart(snapshot.text);
-    const line = snapshot.text.slice(activeStart);
     const change = diffText(snapshot.text, text, caretOffset);
-    // After a merge whose write was dropped, `line` is only the end of the entry.
+    // After a merge whose write was dropped, the input and the entry agree only in their ends.
     const toEntryOffset = bufferOffset => {
-      const entryText = row.entry.text;
-      const offset = Math.max(0, bufferOffset - activeStart);
-      if (row.id !== snapshot.entryId) {
-        return this.#editor.caret.start;
-      }
-      return entryText.endsWith(line)
-        ? entryText.length - line.length + offset
-        : mapOffset(line, entryText, offset);
+      const {entryId, entryText} = snapshot;
+      const distance =
+        snapshot.text.length - Math.max(bufferOffset, activeStart);
+      const offset = Math.max(0, entryText.length - distance);
+      return row.id === entryId
+        ? mapOffset(entryText, row.entry.text, offset)
+        : this.#editor.caret.start;
     };
 
     if (change.start < activeStart && change.text !== '') {
       Object.assign(change, this.#reviseHiddenLines(snapshot, row, change));
-    } else if (change.start < change.end && change.end <= activeStart) {
-      this.#deleteBackward(row, toEntryOffset(activeStart));
+    } else if (
+      change.start < change.end &&
+      change.text === '' &&
+      (change.end <= activeStart || toEntryOffset(change.end) === 0)
+    ) {
+      this.#deleteBackward(row, toEntryOffset(change.end));
       return;
     }
     const [start, end] = [change.start, change.end].map(toEntryOffset);
