@@ -10,9 +10,9 @@ const HANDLE_TIMEOUT_MS = 10_000;
 // The database, its write-ahead log and a temporary journal.
 const FILES_PER_DATABASE = 3;
 
-const sqlitePromise = initSqlite();
 const releaseChannel = new BroadcastChannel(LOCK_NAME);
 const connections = new Map();
+let sqlite = null;
 let pool = null;
 let releaseLock = null;
 let lastTask = Promise.resolve();
@@ -37,7 +37,7 @@ async function acquireLock() {
 }
 
 /** Retries because a terminated worker loses its lock before its access handles. */
-async function acquireAccessHandles(sqlite) {
+async function acquireAccessHandles() {
   const deadline = performance.now() + HANDLE_TIMEOUT_MS;
   while (!pool || pool.isPaused()) {
     try {
@@ -62,11 +62,11 @@ async function acquireAccessHandles(sqlite) {
 }
 
 async function acquireStorage() {
-  const sqlite = await sqlitePromise;
+  sqlite ??= await initSqlite();
   if (!releaseLock) {
     await acquireLock();
   }
-  await acquireAccessHandles(sqlite);
+  await acquireAccessHandles();
 }
 
 function closeConnection(fileName) {

@@ -25,10 +25,10 @@ const AppContent = observer(() => {
       <KeyboardAvoidingArea>
         <ErrorBoundary>
           {databaseName ? <RootStack key={databaseName} /> : <StartupScreen />}
+          <ToastHost />
+          <ImageFlatteningHost />
         </ErrorBoundary>
         <SaveFailureBanner />
-        <ToastHost />
-        <ImageFlatteningHost />
       </KeyboardAvoidingArea>
     </ThemeProvider>
   );
