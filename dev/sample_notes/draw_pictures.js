@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import sharp from 'sharp';
 
 const WIDTH = 720;
-const HEIGHT = 480;
+const HEIGHT = 540;
 
 function drawLatencyChart(title, color, getLatency) {
   const points = Array.from({length: 61}, (_, index) => {
@@ -18,7 +18,7 @@ function drawLatencyChart(title, color, getLatency) {
       <text x="36" y="${428 - seconds * 64}" font-size="24" fill="#9aa6bd">${seconds} s</text>`,
   );
   return `
-    <rect width="100%" height="100%" fill="#1d2533"/>
+    <rect y="-30" width="100%" height="100%" fill="#1d2533"/>
     <text x="36" y="64" font-size="30" fill="#e9edf5">${title}</text>
     ${gridLines.join('')}
     <polygon points="90,420 ${points} 678,420" fill="${color}" opacity="0.2"/>
@@ -40,7 +40,7 @@ const DRAWINGS = {
     position => 4.2 - 3.8 * getStepValue(position, 0.35),
   ),
   whiteboard: `
-    <rect width="100%" height="100%" fill="#f3f1ea"/>
+    <rect y="-30" width="100%" height="100%" fill="#f3f1ea"/>
     <g fill="none" stroke-width="6" stroke-linecap="round">
       <path d="M120 50Q116 240 121 410Q380 415 640 408" stroke="#30343b"/>
       <path d="M170 80Q330 260 590 360" stroke="#2563b8"/>
@@ -58,7 +58,7 @@ const DRAWINGS = {
 
 const pictures = {};
 for (const [name, drawing] of Object.entries(DRAWINGS)) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}" font-family="sans-serif">${drawing}</svg>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}" viewBox="0 -30 ${WIDTH} ${HEIGHT}" font-family="sans-serif">${drawing}</svg>`;
   const jpeg = await sharp(Buffer.from(svg))
     .jpeg({quality: 72, mozjpeg: true})
     .toBuffer();
