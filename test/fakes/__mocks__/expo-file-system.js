@@ -9,6 +9,8 @@ export function mockResetFileSystem() {
   fs.rmSync(ROOT_PATH, {recursive: true, force: true});
 }
 
+export const FileMode = {ReadOnly: 'r'};
+
 class FileSystemNode {
   constructor(...segments) {
     this.path = path.join(
@@ -43,6 +45,19 @@ export class File extends FileSystemNode {
   }
   write(content, {append = false, encoding = 'utf8'} = {}) {
     fs.writeFileSync(this.path, content, {encoding, flag: append ? 'a' : 'w'});
+  }
+  open(mode) {
+    const descriptor = fs.openSync(this.path, mode);
+    return {
+      offset: 0,
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset += count;
+        return bytes.slice(0, count);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));

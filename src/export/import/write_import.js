@@ -1,0 +1,111 @@
+import {uniq} from 'es-toolkit/array/uniq';
+import {sumBy} from 'es-toolkit/math/sumBy';
+import {readRowsById} from '../../database/backup';
+
+// Autosave waits for at most one transaction. A weight of 1 is a short entry.
+const MAX_BATCH_WEIGHT = 700;
+const CHARACTERS_PER_WEIGHT = 200;
+const IMAGE_WEIGHT = 35;
+
+const getWeight = ({entries, images}) =>
+  sumBy(entries, entry => 1 + entry.text.length / CHARACTERS_PER_WEIGHT) +
+  images.length * IMAGE_WEIGHT;
+
+function splitIntoBatches(changes) {
+  const batches = [];
+  for (const change of changes) {
+    if (batches.length === 0 || batches.at(-1).weight >= MAX_BATCH_WEIGHT) {
+      batches.push({changes: [], weight: 0});
+    }
+    batches.at(-1).changes.push(change);
+    batches.at(-1).weight += getWeight(change);
+  }
+  return batches;
+}
+
+/** Writes the image files of `changes`, and resolves to a map from each image to its record. */
+async function storeImageFiles(imageFiles, changes) {
+  const storeImage = async (image, entryId) => {
+    const bytes = await image.readBytes();
+    const localPath = await imageFiles.writeImage(image.record.id, bytes);
+    return [image, {entryId, ...image.record, bytes: bytes.length, localPath}];
+  };
+  return new Map(
+    await Promise.all(
+      changes.flatMap(({images, entryId}) =>
+        images.map(image => storeImage(image, entryId)),
+      ),
+    ),
+  );
+}
+
+/** Returns the records that create or revive the notes of `changes`. */
+function buildNoteRecords(changes, noteRows) {
+  return uniq(changes.map(change => change.note.record)).flatMap(record => {
+    const row = noteRows.get(record.id);
+    if (!row) {
+      return [record];
+    }
+    return row.deletedAt === null
+      ? []
+      : [{id: row.id, createdAt: row.createdAt, updatedAt: Date.now()}];
+  });
+}
+
+/** Writes `changes`, except those whose entry changed after the preview. Resolves to the written. */
+async function writeBatch(repository, changes) {
+  const {database, imageFiles} = repository;
+  const imageRecords = await storeImageFiles(imageFiles, changes);
+  const [noteRows, entryRows] = await Promise.all([
+    readRowsById(
+      database,
+      'notes',
+      uniq(changes.map(change => change.note.record.id)),
+    ),
+    readRowsById(
+      database,
+      'entries',
+      changes.map(change => change.entryId),
+    ),
+  ]);
+  const currentChanges = changes.filter(
+    ({entryId, readVersionId}) =>
+      entryRows.get(entryId)?.versionId === readVersionId &&
+      !repository.isPending(entryId),
+  );
+  await repository.saveChanges(
+    {
+      notes: buildNoteRecords(currentChanges, noteRows),
+      entries: currentChanges.flatMap(change => change.entries),
+      images: currentChanges.flatMap(change =>
+        change.images.map(image => imageRecords.get(image)),
+      ),
+    },
+    {preserveUpdatedAt: true},
+  );
+  return currentChanges;
+}
+
+/**
+ * Writes `plan` in short transactions, each of which leaves whole entries with their images.
+ * `onWrite({entryCount, imageCount, noteCount})` receives the totals after each one.
+ */
+export async function writeImport(plan, {repository, task, onWrite}) {
+  const batches = splitIntoBatches(plan.changes);
+  const writtenNotes = new Set();
+  let entryCount = 0;
+  let imageCount = 0;
+  task.startPhase(
+    'Importing',
+    sumBy(batches, batch => batch.weight),
+  );
+  for (const [index, {changes}] of batches.entries()) {
+    await task.advance(batches[index - 1]?.weight);
+    for (const change of await writeBatch(repository, changes)) {
+      writtenNotes.add(change.note);
+      entryCount += Math.min(1, change.entries.length);
+      imageCount += change.images.length;
+    }
+    onWrite({entryCount, imageCount, noteCount: writtenNotes.size});
+  }
+}
