@@ -54,12 +54,19 @@ const renderLink = ({href, label, isCurrent}) =>
 const renderSection = ([heading, html]) =>
   `<section><h2>${escape(heading)}</h2><div>${html}</div></section>`;
 
-/** Sends a page of text. `sections` holds `[heading, html]` pairs; only `html` is not escaped. */
-export function sendPage(reply, {title, summary, sections, links = []}) {
+/** Sends `html` under a policy that allows no script. */
+export function sendHtml(reply, html) {
   return reply
     .type('text/html; charset=utf-8')
     .header('content-security-policy', CONTENT_SECURITY_POLICY)
-    .send(`<!doctype html>
+    .send(html);
+}
+
+/** Sends a page of text. `sections` holds `[heading, html]` pairs; only `html` is not escaped. */
+export function sendPage(reply, {title, summary, sections, links = []}) {
+  return sendHtml(
+    reply,
+    `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
@@ -80,5 +87,6 @@ ${links.map(renderLink).join('\n')}
 ${sections.map(renderSection).join('\n')}
 </main>
 </body>
-</html>`);
+</html>`,
+  );
 }
