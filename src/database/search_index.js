@@ -1,9 +1,24 @@
 import {parseTags} from '../../common/tags';
 import {foldText} from '../utils/search_text';
+import {buildSearchKeySql} from './search_key';
+import {separateCharacters} from './search_trigrams';
 
 const STORED_ENTRY_JOIN = `
   json_each(?) AS item CROSS JOIN entries
   ON entries.id = item.value ->> 'id' AND entries.versionId = item.value ->> 'versionId'`;
+
+// Ordered because FTS5 starts a new segment whenever a rowid is lower than the previous one.
+const INSERT_TEXTS_SQL = `
+  INSERT INTO search_inputs (searchKey, noteId, createdAt, sortKey, foldedText, separatedText)
+  SELECT ${buildSearchKeySql('entries')} AS searchKey, noteId, createdAt, sortKey,
+    item.value ->> 'foldedText', item.value ->> 'separatedText'
+  FROM ${STORED_ENTRY_JOIN} ORDER BY searchKey`;
+
+const INSERT_TAGS_SQL = `
+  INSERT INTO entry_tags (entryId, tag, createdAt)
+  SELECT entries.id, tag.value, entries.createdAt
+  FROM ${STORED_ENTRY_JOIN} CROSS JOIN json_each(item.value, '$.tags') AS tag
+  WHERE true ON CONFLICT DO NOTHING`;
 
 /**
  * Builds the statements that add tags and search rows for `entries`. They belong after the
@@ -11,30 +26,19 @@ const STORED_ENTRY_JOIN = `
  * Triggers remove the rows of the replaced text.
  */
 export function buildIndexStatements(entries) {
-  const items = entries
-    .filter(entry => !entry.deletedAt)
-    .map(({id, versionId, text}) => ({
-      id,
-      versionId,
-      foldedText: foldText(text),
-      tags: parseTags(text),
-    }));
-  if (items.length === 0) {
-    return [];
-  }
+  const liveEntries = entries.filter(entry => !entry.deletedAt);
+  const textItems = liveEntries.map(({id, versionId, text}) => {
+    const foldedText = foldText(text);
+    const separatedText = separateCharacters(foldedText);
+    return {id, versionId, foldedText, separatedText};
+  });
+  const tagItems = liveEntries
+    .map(({id, versionId, text}) => ({id, versionId, tags: parseTags(text)}))
+    .filter(item => item.tags.length > 0);
   return [
-    {
-      sql: `INSERT INTO search_texts (localId, foldedText)
-        SELECT entries.localId, item.value ->> 'foldedText' FROM ${STORED_ENTRY_JOIN}
-        WHERE true ON CONFLICT DO NOTHING`,
-      params: [JSON.stringify(items)],
-    },
-    {
-      sql: `INSERT INTO entry_tags (entryId, tag, createdAt)
-        SELECT entries.id, tag.value, entries.createdAt
-        FROM ${STORED_ENTRY_JOIN} CROSS JOIN json_each(item.value, '$.tags') AS tag
-        WHERE true ON CONFLICT DO NOTHING`,
-      params: [JSON.stringify(items.filter(item => item.tags.length > 0))],
-    },
-  ];
+    {sql: INSERT_TEXTS_SQL, items: textItems},
+    {sql: INSERT_TAGS_SQL, items: tagItems},
+  ]
+    .filter(({items}) => items.length > 0)
+    .map(({sql, items}) => ({sql, params: [JSON.stringify(items)]}));
 }
