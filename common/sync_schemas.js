@@ -112,8 +112,8 @@ export const pushResponseSchema = z.object({
   epoch: z.string(),
   results: z.object(mapTables(() => z.array(pushResultSchema))),
   previousCursor: cursorSchema,
-  echoCursor: cursorSchema,
   latestCursor: cursorSchema,
+  pullRequired: z.boolean(),
 });
 
 const createIntegerParameterSchema = schema =>

@@ -3,9 +3,9 @@ import {deleteImageFiles} from '../images/files.js';
 import {lockCursors, publishCursor} from './cursors.js';
 import {
   isPermanentlyDeleted,
-  listReferencedIds,
   parsePush,
   planPush,
+  readReferencedRecords,
 } from './push_plan.js';
 import {
   insertAbsentRecords,
@@ -16,18 +16,11 @@ import {
 /** Stores `body`, which has passed `pushRequestSchema`, in one transaction. */
 export function storePush(server, userId, body) {
   const push = parsePush(body);
-  const referencedIds = listReferencedIds(push);
   return server.runTransaction(async client => {
     const {epoch, latestCursor} = await lockCursors(client, userId);
-    const storedRecords = {};
-    for (const table of SYNC_TABLES) {
-      storedRecords[table] = await readRecordsByIds(
-        client,
-        userId,
-        table,
-        referencedIds[table],
-      );
-    }
+    const storedRecords = await readReferencedRecords(push, (table, ids) =>
+      readRecordsByIds(client, userId, table, ids),
+    );
     const {records, copies, response} = planPush(push, {
       storedRecords,
       previousCursor: latestCursor,

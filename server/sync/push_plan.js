@@ -1,5 +1,6 @@
 // Decides what a push writes. It reads and writes no storage.
 import {createHash} from 'node:crypto';
+import {union} from 'es-toolkit';
 import {
   buildConflictCopy,
   isSameVersion,
@@ -34,6 +35,8 @@ function parseRecord(table, input) {
 
 const buildRejection = (id, error) => ({id, status: 'rejected', error});
 
+const listValidRecords = items => items.flatMap(({record}) => record ?? []);
+
 /** Validates each record and parent of `body`, which has passed `pushRequestSchema`. */
 export function parsePush(body) {
   const parseRecords = recordsByTable =>
@@ -46,19 +49,30 @@ export function parsePush(body) {
   };
 }
 
-/** Lists, by table, the ids whose stored records `planPush` needs. */
-export function listReferencedIds({records, parents}) {
-  const ids = mapTables(() => new Set());
-  for (const table of SYNC_TABLES) {
-    const reference = PARENT_REFERENCES[table];
-    for (const {record} of [...records[table], ...parents[table]]) {
-      if (record) {
-        ids[table].add(record.id);
-        ids[reference?.table]?.add(record[reference.field]);
-      }
-    }
+/**
+ * Reads the `storedRecords` that `planPush` needs: the pushed ids, and the ancestors of both
+ * their pushed and their stored versions. `readRecords(table, ids)` resolves to a `Map` by id.
+ */
+export async function readReferencedRecords({records, parents}, readRecords) {
+  const storedRecords = {};
+  let parentIds = [];
+  for (const table of [...SYNC_TABLES].reverse()) {
+    const pushedRecords = listValidRecords([
+      ...records[table],
+      ...parents[table],
+    ]);
+    storedRecords[table] = await readRecords(
+      table,
+      union(
+        parentIds,
+        pushedRecords.map(({id}) => id),
+      ),
+    );
+    parentIds = [...pushedRecords, ...storedRecords[table].values()].map(
+      record => record[PARENT_REFERENCES[table]?.field],
+    );
   }
-  return mapTables(table => [...ids[table]]);
+  return storedRecords;
 }
 
 /** Derives a version 8 UUID, so a retried push produces the same copy. */
@@ -73,9 +87,9 @@ function deriveCopyId({id, versionId}) {
 export const getNextCursor = (cursor, now) => Math.max(now, cursor + 1);
 
 function resolveRecords({records, parents}, storedRecords, now) {
-  // By table and id: `{record, isEcho}`. An echo is a version that the pushing device holds.
   const writes = mapTables(() => new Map());
   const copies = [];
+  let hasUnseenWrite = false;
 
   function hasParent(table, record) {
     const reference = PARENT_REFERENCES[table];
@@ -86,60 +100,59 @@ function resolveRecords({records, parents}, storedRecords, now) {
     );
   }
 
-  function addWrite(table, record, pushedRecord) {
-    const write = {
-      record: {...record},
-      isEcho: isSameVersion(record, pushedRecord),
-    };
-    writes[table].set(record.id, write);
-    return write;
-  }
-
   function resolveRecord(table, record) {
-    if (writes[table].has(record.id)) {
-      return buildRejection(record.id, 'duplicate_id');
+    const {id} = record;
+    if (writes[table].has(id)) {
+      return buildRejection(id, 'duplicate_id');
     }
     if (!hasParent(table, record)) {
-      return buildRejection(record.id, 'missing_parent');
+      return buildRejection(id, 'missing_parent');
     }
-    const storedRecord = storedRecords[table].get(record.id);
-    if (!storedRecord) {
-      return addWrite(table, record, record);
-    }
+    const storedRecord = storedRecords[table].get(id) ?? record;
     const {winner, loser} = resolveConflict(storedRecord, record);
     if (table === 'entries' && requiresConflictCopy({winner, loser})) {
       copies.push(buildConflictCopy(loser, {id: deriveCopyId(loser), now}));
     }
-    return addWrite(table, winner, record);
+    writes[table].set(id, {...winner});
+    const isStored = isSameVersion(winner, record);
+    hasUnseenWrite ||= !isStored;
+    return {id, status: isStored ? 'stored' : 'superseded'};
   }
 
-  // A stored tombstone is sent again, because other devices may have purged it locally.
-  function resolveParent(table, record) {
-    const storedRecord = storedRecords[table].get(record.id);
-    const isRequired = !storedRecord || storedRecord.deletedAt !== null;
-    if (
-      isRequired &&
-      !writes[table].has(record.id) &&
-      hasParent(table, record)
-    ) {
-      addWrite(table, storedRecord ?? record, record);
+  function insertAbsentParent(table, record) {
+    const isPresent =
+      writes[table].has(record.id) || storedRecords[table].has(record.id);
+    if (!isPresent && hasParent(table, record)) {
+      writes[table].set(record.id, record);
     }
   }
 
-  const outcomes = mapTables(table => {
-    const tableOutcomes = records[table].map(item =>
+  // Devices purge tombstones by their own clocks, so one may lack the parent that it now needs.
+  function resendDeletedParents(table) {
+    const reference = PARENT_REFERENCES[table];
+    for (const record of writes[table].values()) {
+      const parentId = record[reference.field];
+      const parent = storedRecords[reference.table].get(parentId);
+      if (!writes[reference.table].has(parentId) && parent.deletedAt !== null) {
+        writes[reference.table].set(parentId, {...parent});
+        hasUnseenWrite = true;
+      }
+    }
+  }
+
+  const results = mapTables(table => {
+    const tableResults = records[table].map(item =>
       item.record ? resolveRecord(table, item.record) : item,
     );
-    parents[table]
-      .filter(item => item.record)
-      .forEach(item => resolveParent(table, item.record));
-    return tableOutcomes;
+    for (const record of listValidRecords(parents[table])) {
+      insertAbsentParent(table, record);
+    }
+    return tableResults;
   });
-  return {
-    writes: mapTables(table => [...writes[table].values()]),
-    copies,
-    outcomes,
-  };
+  resendDeletedParents('images');
+  resendDeletedParents('entries');
+  const pullRequired = hasUnseenWrite || copies.length > 0;
+  return {writes, copies, results, pullRequired};
 }
 
 /**
@@ -149,44 +162,37 @@ function resolveRecords({records, parents}, storedRecords, now) {
  * `response` without its `epoch`.
  */
 export function planPush(push, {storedRecords, previousCursor, now}) {
-  const {writes, copies, outcomes} = resolveRecords(push, storedRecords, now);
+  const {writes, copies, results, pullRequired} = resolveRecords(
+    push,
+    storedRecords,
+    now,
+  );
+  const records = mapTables(table => [...writes[table].values()]);
 
-  let cursor = previousCursor;
-  function assignCursors(records) {
-    for (const record of records) {
-      cursor = getNextCursor(cursor, now);
-      record.serverUpdatedAt = cursor;
-    }
-    return cursor;
+  let latestCursor = previousCursor;
+  for (const record of [...Object.values(records).flat(), ...copies]) {
+    latestCursor = getNextCursor(latestCursor, now);
+    record.serverUpdatedAt = latestCursor;
   }
-  const selectRecords = isEcho =>
-    SYNC_TABLES.flatMap(table => writes[table])
-      .filter(write => write.isEcho === isEcho)
-      .map(write => write.record);
-  const echoCursor = assignCursors(selectRecords(true));
-  const latestCursor = assignCursors([...selectRecords(false), ...copies]);
 
-  for (const {record} of writes.images) {
-    const storedImage = storedRecords.images.get(record.id);
-    record.uploadRequired =
-      !isPermanentlyDeleted(record) &&
+  for (const image of records.images) {
+    const storedImage = storedRecords.images.get(image.id);
+    image.uploadRequired =
+      !isPermanentlyDeleted(image) &&
       (!storedImage ||
         storedImage.uploadRequired ||
         isPermanentlyDeleted(storedImage));
   }
 
-  const buildResult = ({record, isEcho}) => ({
-    id: record.id,
-    status: isEcho ? 'stored' : 'superseded',
-    serverUpdatedAt: record.serverUpdatedAt,
-    uploadRequired: record.uploadRequired,
-  });
-  const results = mapTables(table =>
-    outcomes[table].map(item => (item.record ? buildResult(item) : item)),
-  );
+  for (const table of SYNC_TABLES) {
+    for (const result of results[table].filter(({error}) => !error)) {
+      const {serverUpdatedAt, uploadRequired} = writes[table].get(result.id);
+      Object.assign(result, {serverUpdatedAt, uploadRequired});
+    }
+  }
   return {
-    records: mapTables(table => writes[table].map(write => write.record)),
+    records,
     copies,
-    response: {results, previousCursor, echoCursor, latestCursor},
+    response: {results, previousCursor, latestCursor, pullRequired},
   };
 }

@@ -27,18 +27,7 @@ function buildRecordsQuery(table, clauses, params) {
   };
 }
 
-async function queryRecords(database, queries) {
-  const results = await database.executeBatch(queries);
-  return results.map(([row]) => JSON.parse(row.records));
-}
-
-/** Reads `{deletionBatchId, deletedAt}` of the unpushed notes deleted from `start` to `end`. */
-export function readPendingNoteDeletions(database, {start, end}) {
-  return database.executeQuery(
-    'SELECT deletionBatchId, deletedAt FROM notes WHERE dirty AND deletedAt > ? AND deletedAt <= ?',
-    [start, end],
-  );
-}
+const parseRecords = ([row]) => JSON.parse(row.records);
 
 export async function countOutboxRows(database) {
   const [{rowCount}] = await database.executeQuery(
@@ -47,28 +36,35 @@ export async function countOutboxRows(database) {
   return rowCount;
 }
 
+const DEFERRED_NOTES_SQL = `FROM notes WHERE dirty AND ${PUSH_ORDER_SQL} = 2 AND deletedAt > ? AND deletedAt < ?`;
+
 /**
- * Reads up to `limits[table]` queued rows of each table, in push order, from one snapshot. It
- * skips the rows rejected during `cycleId` and the tombstones of `deferredBatchIds`.
+ * Reads up to `limits[table]` queued `records` of each table, in push order, from one snapshot.
+ * It skips the rows rejected during `cycleId`, and every tombstone of a note deletion whose time
+ * is inside `deferredRange`. `firstDeferredAt` is the earliest such time, or null.
  */
 export async function readOutboxRecords(
   database,
-  {limits, cycleId, deferredBatchIds},
+  {limits, cycleId, deferredRange: {start, end}},
 ) {
-  const [notes, entries, images] = await queryRecords(
-    database,
-    RECORD_TABLES.map(table =>
+  const [[{firstDeferredAt}], ...results] = await database.executeBatch([
+    {
+      sql: `SELECT min(deletedAt) AS firstDeferredAt ${DEFERRED_NOTES_SQL}`,
+      params: [start, end],
+    },
+    ...RECORD_TABLES.map(table =>
       buildRecordsQuery(
         table,
         `CROSS JOIN outbox ON entity = '${ENTITIES[table]}' AND entityId = ${table}.id
           WHERE dirty AND rejectionCycleId IS NOT ?
-            AND (deletionBatchId IN (SELECT value FROM json_each(?))) IS NOT true
+            AND (deletionBatchId IN (SELECT deletionBatchId ${DEFERRED_NOTES_SQL})) IS NOT true
           ORDER BY ${PUSH_ORDER_SQL} LIMIT ?`,
-        [cycleId, JSON.stringify(deferredBatchIds), limits[table]],
+        [cycleId, start, end, limits[table]],
       ),
     ),
-  );
-  return {notes, entries, images};
+  ]);
+  const [notes, entries, images] = results.map(parseRecords);
+  return {records: {notes, entries, images}, firstDeferredAt};
 }
 
 async function readOtherRecords(database, table, ids, knownRecords) {
@@ -77,12 +73,12 @@ async function readOtherRecords(database, table, ids, knownRecords) {
   if (missingIds.size === 0) {
     return [];
   }
-  const [records] = await queryRecords(database, [
+  const [rows] = await database.executeBatch([
     buildRecordsQuery(table, 'WHERE id IN (SELECT value FROM json_each(?))', [
       JSON.stringify([...missingIds]),
     ]),
   ]);
-  return records;
+  return parseRecords(rows);
 }
 
 /** Reads the ancestors of `records` that `records` does not contain. */
@@ -145,10 +141,11 @@ const buildRejectionSql = table => `
   WHERE entity = '${ENTITIES[table]}' AND entityId = item.value ->> 'id'`;
 
 /**
- * Stores the server's `response` to a push of `records`, and moves the cursor past their echo if
- * nothing precedes it. Resolves to `{cursor, stagedCursor}`.
+ * Stores the server's `response` to a push of `records`, and moves the cursor past them if a pull
+ * would return nothing else. Resolves to the saved `{cursor}`.
  */
 export async function acknowledgePush(database, {records, response, cycleId}) {
+  const {previousCursor, latestCursor, pullRequired} = response;
   const selectResults = isRejected => table =>
     response.results[table]
       .map((result, index) => {
@@ -160,10 +157,10 @@ export async function acknowledgePush(database, {records, response, cycleId}) {
     ...buildTableStatements(selectResults(false), buildAcknowledgementSql),
     ...buildTableStatements(selectResults(true), buildRejectionSql),
     {
-      sql: 'UPDATE sync_state SET cursor = ? WHERE cursor = ? AND stagedCursor IS NULL',
-      params: [response.echoCursor, response.previousCursor],
+      sql: 'UPDATE sync_state SET cursor = ? WHERE cursor = ? AND NOT ? AND stagedCursor IS NULL',
+      params: [latestCursor, previousCursor, Number(pullRequired)],
     },
-    {sql: 'SELECT cursor, stagedCursor FROM sync_state'},
+    {sql: 'SELECT cursor FROM sync_state'},
   ]);
   return results.at(-1)[0];
 }

@@ -55,12 +55,15 @@ export function restartPull(database) {
   ]);
 }
 
-export function commitStagedCursor(database) {
-  return database.executeBatch([
+/** Makes the position after the staged pages the saved cursor, and resolves to it. */
+export async function commitStagedCursor(database) {
+  const [[{cursor}]] = await database.executeBatch([
     {
-      sql: 'UPDATE sync_state SET cursor = coalesce(stagedCursor, cursor), stagedCursor = NULL',
+      sql: `UPDATE sync_state SET cursor = coalesce(stagedCursor, cursor), stagedCursor = NULL
+        RETURNING cursor`,
     },
   ]);
+  return cursor;
 }
 
 export async function countStagedRows(database) {
@@ -71,14 +74,15 @@ export async function countStagedRows(database) {
 }
 
 /**
- * Reads the next `limit` staged rows, note by note, live records first. The row of an image
- * also has the `localEntryId` and `localPath` that the image has on this device.
+ * Reads the next `limit` staged rows, note by note, live records first. `localVersionId` of an
+ * entry, and `localEntryId` and `localPath` of an image, are its values on this device.
  */
 export async function readStagedRows(database, limit) {
   const [{stagedRows}] = await database.executeQuery(
     `SELECT json_group_array(json_object(
         'stagedId', stagedId, 'tableName', tableName, 'recordId', recordId, 'noteId', noteId,
-        'record', json(record), 'localEntryId', entryId, 'localPath', localPath
+        'record', json(record), 'localEntryId', entryId, 'localPath', localPath,
+        'localVersionId', (SELECT versionId FROM entries WHERE entries.id = recordId)
       ) ORDER BY noteId) AS stagedRows
       FROM (SELECT * FROM staged_records ORDER BY noteId, isDeleted, stagedId LIMIT ?)
       LEFT JOIN images ON tableName = 'images' AND images.id = recordId`,
@@ -149,11 +153,17 @@ function buildTableStatements(sqlByTable, rows) {
   );
 }
 
-/** Applies and unstages `rows` in one transaction. It overwrites clean rows, never dirty ones. */
-export function applyStagedRows(database, rows) {
+/**
+ * Applies and unstages `rows` in one transaction. It overwrites clean rows, never dirty ones.
+ * Resolves to the `localPath` values that no image uses any more.
+ */
+export async function applyStagedRows(database, rows) {
   const pulledRows = rows.filter(({record}) => record !== null);
   const purgedRows = rows.filter(({record}) => record === null);
-  return database.executeBatch([
+  const localPathsById = Object.fromEntries(
+    rows.filter(row => row.localPath).map(row => [row.recordId, row.localPath]),
+  );
+  const results = await database.executeBatch([
     ...buildTableStatements(APPLY_SQL, pulledRows),
     ...buildIndexStatements(
       pulledRows
@@ -165,5 +175,11 @@ export function applyStagedRows(database, rows) {
       'DELETE FROM staged_records WHERE stagedId IN (SELECT value FROM json_each(?))',
       rows,
     ),
+    {
+      sql: `SELECT item.value AS localPath FROM json_each(?) AS item
+        WHERE (SELECT localPath FROM images WHERE images.id = item.key) IS NULL`,
+      params: [JSON.stringify(localPathsById)],
+    },
   ]);
+  return results.at(-1).map(({localPath}) => localPath);
 }

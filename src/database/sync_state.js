@@ -25,7 +25,7 @@ export function buildSessionAssertion(sessionId) {
 }
 
 /**
- * Makes `sessionId` the only sync session that can write, and resolves to the `sync_state` row.
+ * Makes `sessionId` the only sync session that can write, and resolves to the saved epoch.
  * Rejects if the database has synced with a user other than `userId`.
  */
 export async function claimSyncState(database, {userId, sessionId}) {
@@ -35,11 +35,16 @@ export async function claimSyncState(database, {userId, sessionId}) {
         WHERE sessionId IS NOT ? AND (userId IS NULL OR userId = ?)`,
       params: [sessionId, sessionId, userId],
     },
-    {sql: 'SELECT * FROM sync_state'},
+    {sql: 'SELECT sessionId, epoch FROM sync_state'},
   ]);
   if (state.sessionId !== sessionId) {
     throw new Error('sync_state.userId differs from the signed-in userId');
   }
+  return state.epoch;
+}
+
+export async function readSyncState(database) {
+  const [state] = await database.executeQuery('SELECT * FROM sync_state');
   return state;
 }
 
