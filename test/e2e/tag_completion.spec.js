@@ -29,6 +29,14 @@ test('recent tags are offered below the caret, and Tab accepts the first', async
   await expect(getSuggestions(page)).toHaveCount(0);
 });
 
+test('arrow keys choose the suggestion that Tab accepts', async ({page}) => {
+  await page.keyboard.type('above\n#');
+  await expect(getSuggestions(page)).toHaveCount(3);
+  await page.keyboard.press('ArrowUp');
+  await page.keyboard.press('Tab');
+  await expectRowTexts(page, ['above', '#budget ']);
+});
+
 test('Enter and Space keep a new tag as it was typed', async ({page}) => {
   await page.keyboard.type('#bu');
   await expect(getSuggestions(page)).toHaveCount(2);

@@ -25,9 +25,21 @@ export function TimeDetailsArea({isDisabled, children}) {
 
   const controls = useMemo(() => {
     let latestRequestId = 0;
+    let touchClosedEntryId;
+    const hideDetails = () => {
+      latestRequestId++;
+      setPopover(null);
+    };
     return {
+      hideDetails,
+      /** If the touch turns out to be a tap on the time of `entryId`, its details stay closed. */
+      hideOnTouch(entryId) {
+        touchClosedEntryId = entryId;
+        hideDetails();
+      },
       async showDetails({id, createdAt, tzOffsetMin}, anchor) {
-        if (!anchor) {
+        if (!anchor || id === touchClosedEntryId) {
+          touchClosedEntryId = undefined;
           return;
         }
         const requestId = ++latestRequestId;
@@ -42,12 +54,8 @@ export function TimeDetailsArea({isDisabled, children}) {
         ]);
         if (requestId === latestRequestId) {
           const timestamp = {createdAt, tzOffsetMin};
-          setPopover({timestamp, details, areaFrame, anchorFrame});
+          setPopover({entryId: id, timestamp, details, areaFrame, anchorFrame});
         }
-      },
-      hideDetails() {
-        latestRequestId++;
-        setPopover(null);
       },
     };
   }, [repository]);
@@ -64,7 +72,10 @@ export function TimeDetailsArea({isDisabled, children}) {
   }, [isOpen, controls, repository]);
 
   return (
-    <View ref={areaRef} style={styles.area} onTouchStart={controls.hideDetails}>
+    <View
+      ref={areaRef}
+      style={styles.area}
+      onTouchStart={() => controls.hideOnTouch(popover?.entryId)}>
       <TimeDetailsContext value={isDisabled ? null : controls}>
         {children}
       </TimeDetailsContext>

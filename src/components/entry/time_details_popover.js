@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, Platform, View} from 'react-native';
+import {AccessibilityInfo, PixelRatio, Platform, View} from 'react-native';
 import {
   formatClockTime,
   formatDuration,
@@ -10,6 +10,9 @@ import {useStore} from '../store_context';
 import {PAGE_MARGIN} from '../theme/metrics';
 import {createStylesHook} from '../theme/theme';
 import {getPopoverStyle} from './popover_style';
+
+// With both rows wrapped, at a font scale of 1.
+const MAX_POPOVER_HEIGHT = 130;
 
 function formatNextEntry(createdAt, nextTime) {
   if (nextTime === null) {
@@ -29,11 +32,15 @@ function buildRows({createdAt}, {dayStartTime, nextTime}) {
   ];
 }
 
-/** Positions the popover on the side of the anchor that has more room. */
+/** Positions the popover above the anchor if it fits, where it leaves the entry readable. */
 function getPosition(areaFrame, anchorFrame) {
   const left = anchorFrame.x - areaFrame.x;
   const anchorTop = anchorFrame.y - areaFrame.y;
-  return anchorTop > (areaFrame.height - anchorFrame.height) / 2
+  return anchorTop >
+    Math.min(
+      MAX_POPOVER_HEIGHT * PixelRatio.getFontScale(),
+      areaFrame.height / 2,
+    )
     ? {left, bottom: areaFrame.height - anchorTop}
     : {left, top: anchorTop + anchorFrame.height};
 }

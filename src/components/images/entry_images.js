@@ -1,5 +1,5 @@
 import {lazy, Suspense, useState} from 'react';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {Touchable} from '../controls/touchable';
 import {createStylesHook} from '../theme/theme';
 import {StoredImage} from './stored_image';
@@ -16,6 +16,11 @@ export function EntryImages({images, onRemove, onPress, onLongPress}) {
   const [viewedId, setViewedId] = useState(null);
   const viewedIndex = images.findIndex(image => image.id === viewedId);
 
+  const openViewer = imageId => {
+    Keyboard.dismiss();
+    setViewedId(imageId);
+  };
+
   if (viewedId !== null && viewedIndex < 0) {
     setViewedId(null);
   }
@@ -30,7 +35,7 @@ export function EntryImages({images, onRemove, onPress, onLongPress}) {
           testID="entry-image"
           aria-label={`Image ${index + 1} of ${images.length}`}
           radius={10}
-          onPress={onPress ?? (() => setViewedId(image.id))}
+          onPress={onPress ?? (() => openViewer(image.id))}
           onLongPress={onLongPress}
           style={styles.thumbnail}>
           <StoredImage image={image} contentFit="cover" />

@@ -63,6 +63,8 @@ export default function ImageViewer({
         <StatusBar barStyle="light-content" />
         <View
           testID="image-viewer"
+          // A click on the image keeps the focus here, for the arrow keys.
+          tabIndex={-1}
           onKeyDown={event => stepImage(KEY_STEPS[event.key])}
           style={styles.viewer}
           {...EVENT_BOUNDARY_PROPS}>

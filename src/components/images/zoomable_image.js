@@ -14,19 +14,22 @@ import {
 } from './zoom_transform';
 
 const DOUBLE_TAP_SCALE = 2.5;
+const TAP_DISTANCE = 24;
 const SWIPE_DISTANCE = 80;
 // A swipe counts as far as its release velocity would carry it in this time.
 const PROJECTION_SECONDS = 0.1;
 
 /**
  * Fits `image` to the window. A pinch or double tap zooms it, and a drag then pans it. Unzoomed, a
- * horizontal swipe calls `onSwipe` with 1 (next) or -1, and a vertical one calls `onDismiss`.
+ * horizontal swipe calls `onSwipe` with 1 (next) or -1, and a vertical one or a tap beside the
+ * image calls `onDismiss`.
  */
 export function ZoomableImage({image, label, onSwipe, onDismiss}) {
   const viewport = useWindowDimensions();
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   const hasPinched = useSharedValue(false);
   const fitScale = Math.min(
+    1,
     viewport.width / image.width,
     viewport.height / image.height,
   );
@@ -38,7 +41,6 @@ export function ZoomableImage({image, label, onSwipe, onDismiss}) {
   };
 
   const pinch = Gesture.Pinch()
-    .withTestId('image-pinch')
     .onChange(({scaleChange, focalX: x, focalY: y}) => {
       hasPinched.set(true);
       transform.set(
@@ -48,7 +50,6 @@ export function ZoomableImage({image, label, onSwipe, onDismiss}) {
     .onEnd(() => animateTransform(transform.get()));
 
   const pan = Gesture.Pan()
-    .withTestId('image-pan')
     .averageTouches(true)
     .onBegin(() => hasPinched.set(false))
     .onChange(({changeX, changeY}) => {
@@ -74,7 +75,7 @@ export function ZoomableImage({image, label, onSwipe, onDismiss}) {
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .maxDistance(24)
+    .maxDistance(TAP_DISTANCE)
     .onEnd(point =>
       animateTransform(
         transform.get().scale > 1
@@ -88,20 +89,33 @@ export function ZoomableImage({image, label, onSwipe, onDismiss}) {
       ),
     );
 
+  const backdropTap = Gesture.Tap()
+    .maxDistance(TAP_DISTANCE)
+    .onEnd(({x, y}) => {
+      const isBesideImage =
+        Math.abs(2 * x - viewport.width) > size.width ||
+        Math.abs(2 * y - viewport.height) > size.height;
+      if (isBesideImage && transform.get().scale === 1) {
+        scheduleOnRN(onDismiss);
+      }
+    });
+
+  const taps = Gesture.Exclusive(doubleTap, backdropTap);
+
   const animatedStyle = useAnimatedStyle(() => {
     const {x, y, scale} = transform.get();
     return {transform: [{translateX: x}, {translateY: y}, {scale}]};
   });
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, taps)}>
       <View
         accessible
         role="img"
         aria-label={label}
         collapsable={false}
-        style={styles.fill}>
-        <Animated.View style={[styles.fill, animatedStyle]}>
+        style={styles.viewport}>
+        <Animated.View style={[size, animatedStyle]}>
           <StoredImage
             image={image}
             contentFit="contain"
@@ -113,4 +127,6 @@ export function ZoomableImage({image, label, onSwipe, onDismiss}) {
   );
 }
 
-const styles = StyleSheet.create({fill: {flex: 1}});
+const styles = StyleSheet.create({
+  viewport: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+});

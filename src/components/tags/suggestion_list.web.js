@@ -11,6 +11,7 @@ import {LIST_PROPS, SuggestionBar} from './suggestion_bar';
 const MENU_MARGIN = 6;
 // The menu's border and padding plus an item's padding: aligns the items with the typed tag.
 const LABEL_INSET = 13;
+const KEY_STEPS = {ArrowUp: -1, ArrowDown: 1};
 
 /** Returns the box of the character at `offset` in the active entry, if that is rendered. */
 function readCharacterBox(offset) {
@@ -48,34 +49,49 @@ function positionMenu(menu, offset) {
   }
 }
 
-function SuggestionMenu({tags, query, onAccept}) {
+function SuggestionMenu({tags, selectedTag, query, onSelect, onAccept}) {
   const styles = useStyles();
   const menuRef = useRef(null);
+
+  const moveSelection = event => {
+    const step = KEY_STEPS[event.key];
+    const hasModifier =
+      event.shiftKey || event.altKey || event.ctrlKey || event.metaKey;
+    if (step && tags.length > 1 && !hasModifier && !event.isComposing) {
+      event.preventDefault();
+      event.stopPropagation();
+      onSelect(tags.at((tags.indexOf(selectedTag) + step) % tags.length));
+    }
+  };
 
   useLayoutEffect(() => {
     const updatePosition = () => positionMenu(menuRef.current, query.start);
     updatePosition();
-    window.addEventListener('scroll', updatePosition, true);
-    return () => window.removeEventListener('scroll', updatePosition, true);
+    const controller = new AbortController();
+    const options = {capture: true, signal: controller.signal};
+    window.addEventListener('scroll', updatePosition, options);
+    window.addEventListener('resize', updatePosition, options);
+    window.addEventListener('keydown', moveSelection, options);
+    return () => controller.abort();
   });
 
   return (
     <View ref={menuRef} style={styles.menu} {...LIST_PROPS}>
-      {tags.map((tag, index) => (
+      {tags.map(tag => (
         <Touchable
           key={tag}
           aria-label={`#${tag}`}
           radius={8}
           tabIndex={-1}
           onPress={() => onAccept(tag)}
-          style={[styles.item, index === 0 && styles.firstItem]}>
+          style={[styles.item, tag === selectedTag && styles.selectedItem]}>
           <AppText
             testID="tag-suggestion"
-            color={index === 0 ? 'chipText' : 'text'}
+            color={tag === selectedTag ? 'chipText' : 'text'}
             numberOfLines={1}>
             #{tag}
           </AppText>
-          {index === 0 && (
+          {tag === selectedTag && (
             <AppText variant="caption" color="chipText" style={styles.hint}>
               Tab
             </AppText>
@@ -108,6 +124,6 @@ const useStyles = createStylesHook(theme => ({
     paddingHorizontal: 8,
     paddingVertical: 6,
   },
-  firstItem: {backgroundColor: theme.chipBackground},
+  selectedItem: {backgroundColor: theme.chipBackground},
   hint: {flexShrink: 0},
 }));

@@ -8,15 +8,17 @@ const MAX_SUGGESTION_COUNT = 6;
 /**
  * Offers existing tags for `query`, a result of `findTagQuery` in the entry `entryId`, whose own
  * tags are left out because autosave stores them while they are incomplete. `ref.acceptFirst()`
- * accepts the first suggestion and returns false if there is none.
+ * accepts the first suggestion, or the one chosen with arrow keys, and returns false if there is none.
  */
 export function TagSuggestions({query, entryId, onAccept, ref}) {
   const {repository} = useStore();
   const {prefix} = query;
   const [result, setResult] = useState({prefix: null, tags: []});
+  const [choice, setChoice] = useState(null);
   const deferredPrefixRef = useRef(null);
   const isLoaded = result.prefix === prefix;
   const tags = result.tags.filter(tag => tag.startsWith(prefix));
+  const selectedTag = choice?.prefix === prefix ? choice.tag : tags[0];
 
   useEffect(() => {
     let isCurrent = true;
@@ -38,7 +40,7 @@ export function TagSuggestions({query, entryId, onAccept, ref}) {
     const isDeferred = !isLoaded && tags.length === 0;
     deferredPrefixRef.current = isDeferred ? prefix : null;
     if (tags.length > 0) {
-      onAccept(tags[0]);
+      onAccept(selectedTag);
     }
     return isDeferred || tags.length > 0;
   };
@@ -53,7 +55,13 @@ export function TagSuggestions({query, entryId, onAccept, ref}) {
 
   return (
     tags.length > 0 && (
-      <SuggestionList tags={tags} query={query} onAccept={onAccept} />
+      <SuggestionList
+        tags={tags}
+        selectedTag={selectedTag}
+        query={query}
+        onSelect={tag => setChoice({prefix, tag})}
+        onAccept={onAccept}
+      />
     )
   );
 }
