@@ -23,7 +23,7 @@ const buildPurchase = ({state, ...receipt}) => ({
  * Creates a `Billing` that sells fixed products, with commands that play the store's part.
  * `storage` keeps the subscription; `notifyServer(purchase)` replaces a store's server notification.
  */
-export function createFakeBilling({storage, notifyServer}) {
+export function createFakeBilling({storage, notifyServer, getEmail}) {
   const emitter = createEmitter();
   let nextResult = 'purchased';
 
@@ -43,11 +43,14 @@ export function createFakeBilling({storage, notifyServer}) {
   }
 
   async function updateSubscription(getChanges) {
-    const subscription = await readSubscription();
-    if (!subscription) {
-      throw new Error(
-        'No fake subscription exists; buy one on the Upgrade screen first',
-      );
+    // The dev server gives a Pro test login a subscription whose id is its address.
+    const subscription = (await readSubscription()) ?? {
+      purchaseId: getEmail(),
+      productId: PRODUCTS[0].id,
+      expiresAt: Date.now(),
+    };
+    if (!subscription.purchaseId) {
+      throw new Error('No fake subscription exists; buy one or sign in first');
     }
     await notifyServer(
       await saveSubscription({

@@ -12,6 +12,7 @@ const services = createServices();
 const config = {apiUrl: services.config.apiUrl ?? phoneTools.getMetroOrigin()};
 const billing = createFakeBilling({
   storage: services.keyValueStorage,
+  getEmail: () => store.account.email,
   notifyServer: json =>
     store.account.token &&
     store.account.api.sendRequest('POST', '/purchases', {json}),

@@ -1,6 +1,7 @@
 import {noop} from 'es-toolkit/function/noop';
 import {ApiClient} from '../api/ApiClient';
 import {readLastNoteRowId} from '../database/account_records';
+import {replaceShareLinks} from '../database/share_links';
 import {resetSyncState} from '../database/sync_state';
 import {
   applyAccountDeletion,
@@ -11,6 +12,11 @@ import {
 } from './account/account_state';
 import {LocalNotes} from './account/LocalNotes';
 import {runWithRepository} from './account/user_databases';
+
+async function resetDatabase({database}) {
+  await resetSyncState(database);
+  await replaceShareLinks(database, []);
+}
 
 /** Sign-in, sign-out and account deletion. Its actions reject with the errors of `ApiClient`. */
 export const Account = LocalNotes.named('Account').actions(self => {
@@ -25,7 +31,6 @@ export const Account = LocalNotes.named('Account').actions(self => {
     createClient(token).sendRequest('POST', path, {json});
 
   function detachDatabase(databaseName) {
-    const resetDatabase = ({database}) => resetSyncState(database);
     return databaseName === self.root.databaseName
       ? resetDatabase(self.repository)
       : runWithRepository(self.services, databaseName, resetDatabase);

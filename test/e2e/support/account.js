@@ -1,5 +1,5 @@
 import {E2E_INBOX_PORT} from '../../../dev/ports.js';
-import {expect} from './app.js';
+import {expect, getButton} from './app.js';
 
 /** Returns an unused address. The dev server makes those with the prefix `pro` Pro. */
 export const createEmail = (prefix = 'pro') =>
@@ -32,4 +32,19 @@ export async function signIn(page, email) {
     args => globalThis.minuted.store.account.signIn(...args),
     [email, code],
   );
+}
+
+/** Sends a code to `email` from the open Sign-in screen and resolves to that code. */
+export async function submitEmail(page, email) {
+  await page.getByRole('textbox', {name: 'Email'}).fill(email);
+  return receiveCode(email, () => getButton(page, 'Send code').click());
+}
+
+export const enterCode = (page, code) =>
+  page.getByRole('textbox', {name: 'Code'}).fill(code);
+
+/** Completes the open Sign-in screen as `email`. */
+export async function completeSignIn(page, email) {
+  await enterCode(page, await submitEmail(page, email));
+  await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
 }
