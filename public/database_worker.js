@@ -89,7 +89,7 @@ async function getConnection(fileName) {
     try {
       // This VFS has no shared memory, so WAL requires exclusive locking.
       connection.exec(
-        'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL',
+        'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON',
       );
     } catch (error) {
       connection.close();

@@ -12,7 +12,9 @@ export async function openDatabase(databaseName) {
     // FTS5 finalizes its own statements; finalizing them on close would free them twice.
     finalizeUnusedStatementsBeforeClosing: false,
   });
-  await connection.execAsync('PRAGMA journal_mode = WAL');
+  await connection.execAsync(
+    'PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON',
+  );
   // `withTransactionAsync` admits concurrent queries into its transaction.
   const enqueueTask = createTaskQueue();
   const executeStatement = ({sql, params = []}) =>

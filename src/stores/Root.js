@@ -9,6 +9,7 @@ import {NoteList} from './NoteList';
 import {Purchases} from './Purchases';
 import {RecentlyDeleted} from './RecentlyDeleted';
 import {Repository} from './repository/Repository';
+import {IndexCompactor} from './results/IndexCompactor';
 import {Settings} from './Settings';
 import {ShareLinks} from './ShareLinks';
 import {Sync} from './Sync';
@@ -22,6 +23,7 @@ const FEATURE_STORES = {
   noteList: NoteList,
   exporter: Exporter,
   recentlyDeleted: RecentlyDeleted,
+  indexCompactor: IndexCompactor,
   backup: Backup,
   purchases: Purchases,
   sync: Sync,

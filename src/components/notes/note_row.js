@@ -66,10 +66,7 @@ export const NoteRow = memo(
     );
 
     return (
-      <View
-        testID="note-row"
-        onPointerDown={() => (isSwipeRef.current = false)}
-        {...mouseProps}>
+      <View onPointerDown={() => (isSwipeRef.current = false)} {...mouseProps}>
         <Swipeable
           ref={swipeableRef}
           overshootFriction={8}
@@ -80,6 +77,7 @@ export const NoteRow = memo(
           }}
           onSwipeableClose={() => setIsSwiped(false)}>
           <Touchable
+            testID="note-row"
             aria-current={isSelected}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={deleteNote}

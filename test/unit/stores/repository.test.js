@@ -32,7 +32,7 @@ describe('local writes', () => {
     await repository.saveChanges(buildEdit('call Dentist #todo'));
     const [tags, matches, outbox] = await database.executeBatch([
       {sql: 'SELECT tag FROM entry_tags'},
-      {sql: "SELECT rowid FROM search_index('dentist OR first')"},
+      {sql: "SELECT rowid FROM search_index('den OR fir')"},
       {sql: 'SELECT entity, op FROM outbox ORDER BY id'},
     ]);
     expect(tags).toEqual([{tag: 'todo'}]);
