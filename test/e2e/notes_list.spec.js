@@ -10,6 +10,7 @@ import {
   saveRecords,
   test,
 } from './support/app.js';
+import {expectRowTexts, openNewNote, typeLines} from './support/editor.js';
 import {dragFinger} from './support/touch.js';
 
 const buildNotes = titles => ({
@@ -76,6 +77,21 @@ test('shows notes that another tab writes', async ({page, context}) => {
   await openApp(otherPage);
   await saveRecords(otherPage, buildNotes(['From the other tab']));
   await expect(getRow(page, 'From the other tab')).toBeVisible();
+});
+
+test('keeps the editor working when the list cannot be downloaded', async ({
+  page,
+  context,
+}) => {
+  await openNewNote(page);
+  await context.setOffline(true);
+  await typeLines(page, ['first']);
+  await expect(page.getByText('finish downloading')).toBeVisible();
+  await page.keyboard.type('second');
+  await expectRowTexts(page, ['first', 'second']);
+  await context.setOffline(false);
+  await getButton(page, 'Try again').click();
+  await expect(getRow(page, 'first')).toContainText('2 entries');
 });
 
 test.describe('on a phone', () => {

@@ -3,22 +3,20 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import {observer} from 'mobx-react';
-import {lazy, Suspense, useCallback} from 'react';
+import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createId} from '../../utils/ids';
 import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
 import {ConflictNotice} from '../deleted/conflict_notice';
-import {ErrorView, LoadingView, StatusView} from '../feedback/status_view';
+import {ErrorView, StatusView} from '../feedback/status_view';
 import {ScreenHeader} from '../header/screen_header';
+import {NoteList} from '../lazy/gesture_components';
 import {Screen} from '../screen';
 import {useStore} from '../store_context';
 import {SyncStatusLine} from '../sync/sync_status_line';
 import {PAGE_MARGIN} from '../theme/metrics';
-
-// Loaded on demand, so the editor does not wait for the gesture libraries.
-const NoteList = lazy(() => import('./note_list'));
 
 const BUTTON_MARGIN = 24;
 const LIST_BOTTOM_PADDING = 96;
@@ -76,14 +74,12 @@ export const NotesPane = observer(({selectedNoteId}) => {
       return <StatusView title="Start typing — every line gets a time" />;
     }
     return (
-      <Suspense fallback={<LoadingView />}>
-        <NoteList
-          selectedNoteId={selectedNoteId}
-          paddingBottom={bottom + LIST_BOTTOM_PADDING}
-          onOpen={openNote}
-          onDelete={deleteNote}
-        />
-      </Suspense>
+      <NoteList
+        selectedNoteId={selectedNoteId}
+        paddingBottom={bottom + LIST_BOTTOM_PADDING}
+        onOpen={openNote}
+        onDelete={deleteNote}
+      />
     );
   }
 
