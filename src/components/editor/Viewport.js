@@ -35,6 +35,7 @@ export class Viewport {
 
   #editor;
   #isFollowingCaret;
+  #previousHeight = 0;
 
   constructor(editor) {
     this.#editor = editor;
@@ -92,6 +93,13 @@ export class Viewport {
       return;
     }
     const {activeRow, editedRow} = this.#editor;
+    // An input that was in view stays in view when the keyboard takes its place.
+    if (this.height < this.#previousHeight) {
+      const inputY = this.inputFrame.top - this.scrollOffset;
+      this.#isFollowingCaret ||=
+        inputY < this.#previousHeight && inputY > -this.inputFrame.height;
+    }
+    this.#previousHeight = this.height;
     this.inputFrame = {
       top: this.getTextTop(activeRow),
       height: this.#getActiveText()?.getHeight() || this.inputFrame.height,

@@ -5,6 +5,10 @@ const CONTROL_SELECTOR = 'a, [role="link"], [role="button"]';
 const HEADING_SELECTOR = '[data-testid$="date-heading"]';
 const MOVE_TOLERANCE_PX = {mouse: 3, pen: 10, touch: 10};
 
+// Browsers retarget a touch to a control near it, which would make text beside one unreachable.
+const getExactTarget = event =>
+  document.elementFromPoint(event.clientX, event.clientY) ?? event.target;
+
 /**
  * Places the caret and selects text or entries for presses in `area`, the element around the
  * list. Returns the function that removes the listeners.
@@ -16,6 +20,7 @@ export function listenToPointer({editor, viewport, drag, inputRef}, area) {
   let press = null;
   let longPressTimer;
   let isTouch = false;
+  let pointerDownEvent = null;
   let isClickSuppressed = false;
 
   const getPointerY = event => event.clientY - area.getBoundingClientRect().top;
@@ -24,7 +29,8 @@ export function listenToPointer({editor, viewport, drag, inputRef}, area) {
   const isBelowEntries = event =>
     getContentY(event) > viewport.getContentHeight();
 
-  function isOnPage({target, offsetX, button}) {
+  function isOnPage(event) {
+    const {target, offsetX, button} = event;
     const isOnScrollbar =
       target === viewport.list.getScrollableNode() &&
       offsetX >= target.clientWidth;
@@ -32,7 +38,7 @@ export function listenToPointer({editor, viewport, drag, inputRef}, area) {
       button === 0 &&
       viewport.hasLayout &&
       !isOnScrollbar &&
-      !target.closest(HEADING_SELECTOR)
+      !getExactTarget(event).closest(HEADING_SELECTOR)
     );
   }
 
@@ -53,7 +59,8 @@ export function listenToPointer({editor, viewport, drag, inputRef}, area) {
     endPress();
     isClickSuppressed = false;
     isTouch = event.pointerType !== 'mouse';
-    const isOnInput = event.target === input;
+    pointerDownEvent = event;
+    const isOnInput = getExactTarget(event) === input;
     // A long touch in the active entry opens the system's text selection and Paste.
     if (!isOnPage(event) || !event.isPrimary || (isTouch && isOnInput)) {
       return;
@@ -122,13 +129,14 @@ export function listenToPointer({editor, viewport, drag, inputRef}, area) {
   }
 
   // A tap also ends in `mousedown`, which is where a browser lets a script raise the keyboard.
-  function handleMouseDown(event) {
-    const isOnControl =
-      !selection.isActive && event.target.closest(CONTROL_SELECTOR);
-    if (event.target === input || isOnControl || !isOnPage(event)) {
+  function handleMouseDown(mouseEvent) {
+    const event = isTouch ? pointerDownEvent : mouseEvent;
+    const target = isTouch ? getExactTarget(event) : event.target;
+    const isOnControl = !selection.isActive && target.closest(CONTROL_SELECTOR);
+    if (target === input || isOnControl || !isOnPage(event)) {
       return;
     }
-    event.preventDefault();
+    mouseEvent.preventDefault();
     if (isClickSuppressed) {
       return;
     }

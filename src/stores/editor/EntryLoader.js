@@ -7,7 +7,7 @@ import {reconcileNoteRow} from '../repository/note_deletion';
 import {overlayPendingChanges} from './change_records';
 import {isBlank} from './entry_values';
 
-export const FIRST_PAGE_SIZE = 100;
+const FIRST_PAGE_SIZE = 100;
 const PAGE_SIZE = 1000;
 
 /**
@@ -22,6 +22,7 @@ export class EntryLoader {
 
   #editor;
   #repository;
+  #database;
   #enqueueTask = createTaskQueue();
   #pageRequests = new Map();
   #idsEditedDuringRead = new Set();
@@ -31,7 +32,13 @@ export class EntryLoader {
   constructor(editor) {
     this.#editor = editor;
     this.#repository = editor.store.repository;
+    this.#database = this.#repository.database;
     makeObservable(this, {status: observableRef});
+  }
+
+  /** False once another account's database has replaced that of this note. */
+  get #isDatabaseOpen() {
+    return this.#repository.database === this.#database;
   }
 
   /** Reads the last page, or the pages around the editor's target entry if that is displayed. */
@@ -85,7 +92,7 @@ export class EntryLoader {
     entryIds.forEach(id => this.#idsEditedDuringRead.add(id));
     records.entries.forEach(({id}) => this.#unsavedIds.add(id));
     records.images.forEach(({entryId}) => this.#unsavedIds.add(entryId));
-    if (records.entries.length > 0 || records.images.length > 0) {
+    if (this.#isDatabaseOpen) {
       this.#repository.queueChanges(records);
     }
   }
@@ -112,6 +119,9 @@ export class EntryLoader {
 
   /** Tombstones the blank entries that reads came across, and the note if it has no others. */
   async removeBlankRecords() {
+    if (!this.#isDatabaseOpen) {
+      return;
+    }
     await this.#runRead(async database => {
       if (this.#storedBlankIds.size > 0) {
         const stored = await readEntriesByIds(database, [

@@ -110,6 +110,15 @@ describe('closing', () => {
     expect(await readStoredTexts(editor)).toEqual(['A', '', 'B']);
   });
 
+  test('lets no late edit reach the database of another account', async () => {
+    const {editor, store} = await openNote(['A']);
+    await editor.close();
+    await store.repository.close();
+    await store.repository.open('other');
+    typeText(editor, 'late');
+    expect(await readStoredTexts(editor)).toEqual([]);
+  });
+
   test('removes a note without entries', async () => {
     const {editor, store, noteId} = await openNote(['A']);
     pressBackspace(editor);

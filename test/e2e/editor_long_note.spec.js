@@ -1,0 +1,137 @@
+import {DAY_MS, HOUR_MS} from '../../common/time.js';
+import {PHONE} from '../support/chromium.js';
+import {BASE_TIME} from '../support/records.js';
+import {expect, getButton, saveRecords, test} from './support/app.js';
+import {
+  getCharacterPoint,
+  getEntryInput,
+  getEntryRow,
+  openStoredNote,
+  pressKeys,
+  readRowTexts,
+} from './support/editor.js';
+import {dragFinger} from './support/touch.js';
+
+// The list repeats its initial scroll for 100 ms.
+const INITIAL_SCROLL_MS = 300;
+
+/** Opens a note with one entry per hour, the last at the end of 6 January 2027. */
+async function openLongNote(page, entryCount) {
+  const endTime = BASE_TIME - (BASE_TIME % DAY_MS);
+  const entries = await openStoredNote(
+    page,
+    Array.from({length: entryCount}, (_, index) => ({
+      text: `line ${index}${index % 7 === 5 ? ' is long'.repeat(20) : ''}`,
+      createdAt: endTime - (entryCount - index) * HOUR_MS,
+    })),
+  );
+  await page.waitForTimeout(INITIAL_SCROLL_MS);
+  return entries;
+}
+
+const scrollBy = (page, distance) =>
+  page
+    .getByTestId('entry-list')
+    .filter({visible: true})
+    .evaluate((list, top) => (list.scrollTop += top), distance);
+
+async function readLineNumbers(page) {
+  const texts = await readRowTexts(page);
+  return texts.map(text => Number(text.split(' ')[1]));
+}
+
+test('a note of 10,000 entries opens at a search result, above its own covered editor', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openLongNote(page, 10_000);
+  await getButton(page.getByRole('main'), 'Search').click();
+  await page.getByTestId('search-input').fill('line 1000');
+  await page.getByTestId('result-row').click();
+  const targetRow = getEntryRow(page, 'line 1000');
+  await expect(targetRow).toHaveAttribute('data-highlighted', 'true');
+  await expect(targetRow).toHaveAttribute('data-highlighted', 'false');
+  await expect(targetRow).toBeInViewport();
+  await expect(getEntryInput(page)).not.toBeFocused();
+  // A list on a covered screen must not render all of its rows.
+  expect(await page.getByTestId('entry-row').count()).toBeLessThan(130);
+
+  await targetRow.click();
+  await pressKeys(page, 'Control+A', 'Control+A', 'Control+C');
+  await expect(page.getByText('10,000 entries copied')).toBeVisible();
+  await expect(targetRow).toBeInViewport();
+  await page.keyboard.press('Control+End');
+  await page.keyboard.type('added above');
+  await expect(getEntryRow(page, 'added above')).toBeInViewport();
+  await page.goBack();
+  await page.goBack();
+  await expect(page.getByTestId('entry-input')).toHaveCount(1);
+  await expect(getEntryRow(page, 'added above')).toBeInViewport();
+});
+
+test('scrolling back keeps the day in view and the rows in order and in place', async ({
+  page,
+}) => {
+  const entries = await openLongNote(page, 400);
+  const pinnedHeading = page.getByTestId('pinned-date-heading');
+  await expect(pinnedHeading).toContainText('Wednesday, 6 January');
+  await expect
+    .poll(
+      async () => {
+        await scrollBy(page, -600);
+        return (await readLineNumbers(page))[0];
+      },
+      {intervals: [50]},
+    )
+    .toBeLessThan(280);
+  await page.waitForTimeout(INITIAL_SCROLL_MS);
+  const numbers = await readLineNumbers(page);
+  expect(numbers[0]).toBeGreaterThan(235);
+  expect(numbers).toEqual(numbers.map((_, index) => numbers[0] + index));
+
+  const visibleRow = getEntryRow(page, entries[numbers[20]].text);
+  const box = await visibleRow.boundingBox();
+  const changedText = `changed ${'elsewhere '.repeat(50)}`.trim();
+  await saveRecords(page, {
+    entries: [{...entries[numbers[3]], text: changedText}],
+  });
+  await expect(getEntryRow(page, changedText)).toBeAttached();
+  await page.waitForTimeout(INITIAL_SCROLL_MS);
+  expect(await visibleRow.boundingBox()).toEqual(box);
+
+  await page.keyboard.type('back at the caret');
+  await expect(getEntryRow(page, 'back at the caret')).toBeInViewport();
+  await pinnedHeading.click();
+  await expect(page).toHaveURL('/days/2027-01-06');
+});
+
+test('dragging the mouse beyond the edge scrolls and extends the selection', async ({
+  page,
+}) => {
+  await openLongNote(page, 150);
+  const {x, y} = await getCharacterPoint(page, 'line 149');
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, 0, {steps: 3});
+  await expect(page.getByText('150 selected')).toBeVisible({timeout: 60_000});
+});
+
+test.describe('on a phone', () => {
+  test.use(PHONE);
+
+  test('the caret stays above the keyboard, and a held finger extends the selection', async ({
+    page,
+  }) => {
+    await openLongNote(page, 60);
+    await page.setViewportSize({width: 390, height: 450});
+    await expect(getEntryInput(page)).toBeInViewport({ratio: 1});
+    await dragFinger(
+      page,
+      await getCharacterPoint(page, 'line 59', 3),
+      await getCharacterPoint(page, 'line 56', 3),
+      {holdMs: 800},
+    );
+    await expect(page.getByText('4 selected')).toBeVisible();
+  });
+});
