@@ -58,9 +58,13 @@ export const Purchases = FeatureStore.named('Purchases')
       });
     }
 
-    async function readStorePurchase() {
+    /** Starts observing the store, and updates `purchase` unless it can add nothing to `account`. */
+    async function checkStore(account) {
       try {
         observeStore();
+        if (account?.proActive && !self.isPurchaseExpected) {
+          return;
+        }
         const purchase = await self.billing.entitlement();
         // StoreKit lists no pending purchase, and can be late to list a new one.
         const isCurrent = purchase
@@ -140,9 +144,7 @@ export const Purchases = FeatureStore.named('Purchases')
       /** Looks for a purchase in the store and, if a user is signed in, has it confirmed. */
       checkPurchase() {
         const {account} = self.root;
-        return account.token
-          ? account.refreshEntitlement()
-          : readStorePurchase();
+        return account.token ? account.refreshEntitlement() : checkStore();
       },
       loadProducts: flow(function* () {
         self.products = null;
@@ -170,13 +172,10 @@ export const Purchases = FeatureStore.named('Purchases')
        * not reflect it. Resolves to the resulting account; rejects if that remains unknown.
        */
       async submitPurchase(api, account) {
-        if (
-          !self.billing.isAvailable ||
-          (account.proActive && !self.isPurchaseExpected && !self.purchase)
-        ) {
+        if (!self.billing.isAvailable) {
           return account;
         }
-        await readStorePurchase();
+        await checkStore(account);
         if (!self.isUnconfirmed) {
           return account;
         }

@@ -95,6 +95,9 @@ export const AccountSection = observer(() => {
   return (
     <View style={styles.section}>
       <CellGroup>
+        {account.needsSignIn && (
+          <RouteCell route="SignIn" label="Sign in again" color="accent" />
+        )}
         <PlanCell />
         {!account.isSignedIn && <RouteCell route="SignIn" label="Sign in" />}
         {account.isSignedIn && (
