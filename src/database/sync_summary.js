@@ -8,7 +8,8 @@ const PENDING_COUNT_SQL = `
   WITH image_entries AS MATERIALIZED (
     SELECT noteId FROM entries WHERE NOT dirty AND id IN (
       SELECT entryId FROM images WHERE dirty
-      UNION ALL SELECT entryId FROM images WHERE ${AWAITS_UPLOAD_SQL}))
+      UNION ALL SELECT entryId FROM images
+      WHERE ${AWAITS_UPLOAD_SQL} AND (deletedAt IS NULL OR uploadRejection IS NULL)))
   SELECT (SELECT count(*) FROM entries WHERE dirty)
     + (SELECT count(*) FROM image_entries)
     + (SELECT count(*) FROM notes WHERE dirty
@@ -17,11 +18,12 @@ const PENDING_COUNT_SQL = `
         SELECT 1 FROM entries WHERE noteId = notes.id AND deletedAt IS NOT NULL AND +dirty)
       AND id NOT IN (SELECT noteId FROM image_entries))`;
 
+// Removing a photo that cannot be uploaded resolves its rejection.
 const REJECTIONS_SQL = `
   SELECT entity, entityId, rejection FROM outbox WHERE rejection IS NOT NULL
   UNION ALL
   SELECT 'image', id, uploadRejection FROM images
-  WHERE ${AWAITS_UPLOAD_SQL} AND uploadRejection IS NOT NULL AND NOT dirty`;
+  WHERE ${AWAITS_UPLOAD_SQL} AND uploadRejection IS NOT NULL AND deletedAt IS NULL AND NOT dirty`;
 
 /**
  * Reads `{lastSyncAt, pendingCount, rejectedCount, rejections}`. `rejections` lists the first

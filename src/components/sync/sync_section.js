@@ -12,6 +12,7 @@ import {createStylesHook, useTheme} from '../theme/theme';
 import {
   describeRejection,
   formatProgress,
+  formatStatusLine,
   formatSyncTime,
   getProgressFraction,
   getStatusMessage,
@@ -31,7 +32,7 @@ const StatusSummary = observer(() => {
         </View>
         <View accessible aria-live="polite" style={styles.labels}>
           <AppText variant="strong" testID="sync-status">
-            {title}
+            {(sync.status === 'offline' && formatStatusLine(sync)) || title}
           </AppText>
           <AppText variant="caption" color="secondaryText">
             {description}

@@ -74,7 +74,7 @@ test('a merge on a device that lacks the bytes keeps the image attached', async 
   }
 });
 
-test('an invalid or missing file is listed and blocks no other upload', async () => {
+test('an invalid or missing file blocks no other upload, and is listed until it is removed', async () => {
   const {account, phone, image, entries} = await createImageFixture();
   const {imageFiles} = phone.repository;
   const invalidImage = await phone.attachImage(entries[0]);
@@ -90,6 +90,15 @@ test('an invalid or missing file is listed and blocks no other upload', async ()
     'invalid_image',
     'unreadable_file',
   ]);
+
+  for (const {id} of [invalidImage, missingImage]) {
+    await phone.updateRecord('images', id, createTombstoneFields('user'));
+  }
+  await phone.syncAll();
+  expect(await phone.readSummary()).toMatchObject({
+    pendingCount: 0,
+    rejectedCount: 0,
+  });
 });
 
 test('bytes that the server has lost are uploaded again by a device that has them', async () => {
