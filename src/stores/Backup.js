@@ -25,7 +25,7 @@ export const Backup = TaskStore.named('Backup')
     async function createFile(task) {
       self.setState({task});
       task.startPhase('Reading your notes', 0, 0);
-      const {writeBackup} = await import('../export/backup/write_backup');
+      const {writeBackup} = await import('./transfer_chunk');
       const fileName = `Minuted backup ${self.root.clock.today}.zip`;
       const writer = self.services.share.createFileWriter({
         name: fileName,

@@ -26,7 +26,7 @@ export const Importer = TaskStore.named('Importer')
       task.startPhase('Reading', self.files.length, 0);
       self.setState({task});
       const {files, includeTitles, repository, services} = self;
-      const {prepareImport} = await import('../export/import/prepare_import');
+      const {prepareImport} = await import('./transfer_chunk');
       const {getTzOffsetMin} = services.locale;
       return prepareImport(files, {
         repository,
@@ -64,7 +64,7 @@ export const Importer = TaskStore.named('Importer')
         noteCount: 0,
       };
       try {
-        const {writeImport} = await import('../export/import/write_import');
+        const {writeImport} = await import('./transfer_chunk');
         await writeImport(self.preview.plan, {
           repository: self.repository,
           task,

@@ -5,6 +5,7 @@ import {
   runWithFileName,
 } from '../backup/FileError';
 import {hasZipSignature} from '../backup/zip_reader';
+import {planBackupImport} from './plan_backup';
 import {planTextImport} from './plan_text';
 
 async function isBackupFile(file) {
@@ -17,14 +18,12 @@ async function isBackupFile(file) {
   return isZip;
 }
 
-async function planBackup(files, options) {
+function planBackup(files, options) {
   if (files.length > 1) {
     throw new FileError(
       'A backup is imported on its own. Choose just this file.',
     );
   }
-  // Loaded on demand, because it depends on zod.
-  const {planBackupImport} = await import('./plan_backup');
   return planBackupImport(files[0], options);
 }
 
