@@ -35,19 +35,16 @@ function renderText(text) {
   return html + escape(text.slice(index));
 }
 
-function renderPhotos(images, {getImageUri, imageLoading}) {
-  const photos = images.map(image => {
-    const {width, height} = getPhotoSize(
-      image,
-      images.length,
-      PHOTO_COLUMN_WIDTH,
-    );
-    const uri = getImageUri(image);
-    return uri
-      ? `<img src="${escape(uri)}" width="${width}" height="${height}" loading="${imageLoading}" alt="Photo">`
-      : `<div class="missing" style="width:${width}px;height:${height}px">${MISSING_PHOTO_LABEL}</div>`;
-  });
-  return `<div class="photos">${photos.join('')}</div>`;
+function renderPhoto(image, imageCount, {getImageUri, isWebPage}) {
+  const {width, height} = getPhotoSize(image, imageCount, PHOTO_COLUMN_WIDTH);
+  const uri = escape(getImageUri(image) ?? '');
+  if (!uri) {
+    return `<div class="missing" style="width:${width}px;height:${height}px">${MISSING_PHOTO_LABEL}</div>`;
+  }
+  const attributes = `src="${uri}" width="${width}" height="${height}" alt="Photo"`;
+  return isWebPage
+    ? `<a href="${uri}"><img ${attributes} loading="lazy"></a>`
+    : `<img ${attributes}>`;
 }
 
 function renderRow({entry: {time, text, images}, day, sourceTitle}, options) {
@@ -58,7 +55,8 @@ function renderRow({entry: {time, text, images}, day, sourceTitle}, options) {
     '<div class="entry">',
     time && `<span class="time">${escape(time)}</span>`,
     text && `<p dir="auto">${renderText(text)}</p>`,
-    images.length > 0 && renderPhotos(images, options),
+    images.length > 0 &&
+      `<div class="photos">${images.map(image => renderPhoto(image, images.length, options)).join('')}</div>`,
     '</div></div>',
   ]
     .filter(Boolean)
@@ -87,22 +85,15 @@ ${headHtml}
 /**
  * Renders `snapshot` as the script-free document of a PDF or a share page. `getImageUri(image)`
  * returns a photo's URI, or nothing if it is unavailable. `headHtml` must load the theme's fonts.
+ * With `isWebPage`, photos load lazily and link to their full size.
  */
 export function renderNoteHtml(
   {theme, header, entries},
-  {
-    title,
-    getImageUri,
-    marginMode,
-    paper,
-    headHtml,
-    footerHtml = '',
-    imageLoading = 'eager',
-  },
+  {title, getImageUri, marginMode, paper, headHtml, footerHtml = '', isWebPage},
 ) {
   const gutterWidth = getGutterWidth(entries);
   const rows = buildRows(entries).map(row =>
-    renderRow(row, {getImageUri, imageLoading}),
+    renderRow(row, {getImageUri, isWebPage}),
   );
   return renderDocument({
     title,

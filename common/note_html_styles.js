@@ -82,8 +82,8 @@ a { color: ${theme.accent}; text-underline-offset: 3px; }
   -webkit-box-decoration-break: clone; box-decoration-break: clone;
 }
 .photos { display: flex; flex-wrap: wrap; align-items: flex-start; gap: ${LAYOUT.photoGap}px; padding: 6px 0 4px; break-inside: avoid; }
-.photos > * { max-width: 100%; border-radius: ${LAYOUT.photoRadius}px; background: ${theme.surface}; }
-.photos img { height: auto; }
+.photos * { max-width: 100%; border-radius: ${LAYOUT.photoRadius}px; background: ${theme.surface}; }
+.photos img { display: block; height: auto; }
 .missing { display: grid; place-items: center; overflow: hidden; text-align: center; font-size: 13px; line-height: 18px; color: ${theme.secondaryText}; }
 @media print {
   html { font-size: ${isMonospace ? 13.5 : 15}px; line-height: 23px; }

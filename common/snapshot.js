@@ -1,7 +1,8 @@
 // A snapshot is what an image, a PDF or a share page shows, as JSON:
 // `{theme, header?: {title, subtitle}, entries: [{day, time, text, images, source?}]}`.
 // `time` is a finished label or null, so a snapshot without timestamps holds no time at all.
-// `source` is the `{id, title}` of the entry's note, in an export of results.
+// `source` is the `{id, title}` of the entry's note, if an export of results names the notes.
+import {formatNoteTitle} from './text.js';
 
 /** Sizes in CSS pixels that the HTML template and the image renderer share. */
 export const LAYOUT = {
@@ -20,6 +21,10 @@ const MIN_PHOTO_SIDE = 24;
 export const getFontFamilies = ({textFont, timeFont}) => [
   ...new Set([textFont, timeFont]),
 ];
+
+/** Titles a range of a note by its own first line, so that no text outside the range is shared. */
+export const getRangeTitle = entries =>
+  formatNoteTitle(entries.find(({text}) => text.trim())?.text);
 
 /** Pairs each of `entries` with the headings above it: its `day` and its `sourceTitle`, or null. */
 export function buildRows(entries) {

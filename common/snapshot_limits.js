@@ -2,8 +2,6 @@
 export const MAX_SNAPSHOT_ENTRY_COUNT = 10_000;
 export const MAX_SNAPSHOT_TEXT_LENGTH = 1_000_000;
 export const MAX_SNAPSHOT_IMAGE_COUNT = 200;
-/** Active links per account. */
-export const MAX_LINK_COUNT = 200;
 
 export function isWithinSnapshotLimits({entries}) {
   const sumLengths = key =>
