@@ -1,5 +1,5 @@
-// `options` is `{timeStyle, uses24HourClock, theme}`. `timeStyle` is `clock`, `seconds`,
-// `elapsed`, or null for no timestamps.
+// `options` is `{timeStyle, uses24HourClock, theme, includesNoteTitles}`. `timeStyle` is `clock`,
+// `seconds`, `elapsed`, or null for no timestamps.
 import {formatEntriesAsText} from '../../common/note_text';
 import {formatCount, formatEntryCount} from '../../common/plural';
 import {formatClockTime, formatElapsedTime, getDay} from '../../common/time';
@@ -31,13 +31,13 @@ function buildHeader({title, entries}) {
 }
 
 /** Builds the text export of `source`, up to `entryLimit` entries. Clock times are 24-hour. */
-export function buildText(source, {timeStyle}, entryLimit) {
+export function buildText(source, {timeStyle, includesNoteTitles}, entryLimit) {
   const {entries, noteTitles} = source;
   const body = formatEntriesAsText(entries.slice(0, entryLimit), {
     formatTime: createTimeFormatter(source, {timeStyle, uses24HourClock: true}),
-    noteTitles,
+    noteTitles: includesNoteTitles && noteTitles,
   });
-  if (!noteTitles) {
+  if (!source.title) {
     return body;
   }
   const {title, subtitle} = buildHeader(source);
@@ -50,16 +50,15 @@ export function buildSnapshot(source, options, entryLimit) {
   const formatTime = createTimeFormatter(source, options);
   return {
     theme: options.theme,
-    header: noteTitles && buildHeader(source),
+    header: source.title && buildHeader(source),
     entries: entries.slice(0, entryLimit).map(entry => ({
       day: getDay(entry),
       time: formatTime && formatTime(entry),
       text: entry.text,
       images: entry.images,
-      source: noteTitles && {
-        id: entry.noteId,
-        title: noteTitles.get(entry.noteId),
-      },
+      source: options.includesNoteTitles
+        ? {id: entry.noteId, title: noteTitles.get(entry.noteId)}
+        : undefined,
     })),
   };
 }

@@ -1,5 +1,5 @@
-// A source is everything that the Export sheet can export: `{title, entries, noteTitles?,
-// dayStartTimes}`. Only results have `noteTitles`. `dayStartTimes` maps note id, then day, to time.
+// A source is everything that the Export sheet can export: `{title?, entries, noteTitles,
+// dayStartTimes}`. Only results have a `title`. `dayStartTimes` maps note id, then day, to time.
 import {readDayStartTimes, readNoteEntries} from '../database/entries';
 import {readNoteTitles} from '../database/export_sources';
 
@@ -39,7 +39,8 @@ export async function loadSource(repository, {noteId, title, loadEntries}) {
     ...noteIds.map(async id => [id, await readDayStartTimes(database, id)]),
   ]);
   return {
-    ...(noteId ? {title: noteTitles.get(noteId)} : {title, noteTitles}),
+    title,
+    noteTitles,
     entries: entries.filter(hasContent),
     dayStartTimes: new Map(startTimes),
   };

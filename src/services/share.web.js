@@ -76,11 +76,13 @@ export function createFileWriter({name, mimeType}) {
  * Shares `files` (`{name, mimeType, content}`), or downloads them if the browser cannot; many
  * files download as the zip `archiveName`. Resolves to `shared`, `cancelled` or `downloaded`.
  */
-export async function shareFiles(files, {archiveName} = {}) {
+export async function shareFiles(files, {archiveName, prefersDownload} = {}) {
   const browserFiles = files.map(
     ({name, mimeType, content}) => new File([content], name, {type: mimeType}),
   );
-  const outcome = await openShareSheet({files: browserFiles});
+  const outcome = prefersDownload
+    ? 'unavailable'
+    : await openShareSheet({files: browserFiles});
   if (outcome !== 'unavailable') {
     return outcome;
   }

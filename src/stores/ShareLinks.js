@@ -1,33 +1,61 @@
+import {debounce} from 'es-toolkit/function/debounce';
 import {reaction} from 'mobx';
+import {UNDO_TIMEOUT_MS} from '../../common/limits';
 import {deleteLink, listLinks} from '../api/links';
-import {readShareLinks, replaceShareLinks} from '../database/share_links';
+import {
+  insertShareLink,
+  markDeletedNoteLinksRevoked,
+  markLinkRevoked,
+  readShareLinks,
+  replaceActiveLinks,
+} from '../database/share_links';
 import {createTaskQueue} from '../utils/task_queue';
 import {FeatureStore} from './models/FeatureStore';
 
-/** The account's active share links. The server owns the list; the database keeps a copy. */
+// Leaves an Undo in the last moment of its window the time to be saved.
+const REVOCATION_DELAY_MS = UNDO_TIMEOUT_MS + 1000;
+
+/** The account's share links. The server owns the list; the database keeps a copy. */
 export const ShareLinks = FeatureStore.named('ShareLinks')
   .volatile(() => ({
-    links: [],
+    storedLinks: [],
     /** Outcome of the latest request for the list: `loading`, `loaded` or `failed`. */
     status: 'loading',
   }))
   .views(self => ({
+    get links() {
+      return self.storedLinks.filter(link => link.revokedAt === null);
+    },
     hasActiveLink: noteId =>
       self.root.account.isSignedIn &&
       self.links.some(link => link.noteId === noteId),
   }))
   .actions(self => {
-    // Keeps a list that was requested before a change from overwriting that change.
+    // Keeps a list that was requested before a link was added from removing that link.
     const enqueueTask = createTaskQueue();
 
     async function loadStoredLinks() {
-      self.setState({links: await readShareLinks(self.repository.database)});
+      self.setState({
+        storedLinks: await readShareLinks(self.repository.database),
+      });
     }
 
-    async function storeLinks(links) {
-      self.setState({links});
-      await replaceShareLinks(self.repository.database, links);
+    async function updateStoredLinks(writeLinks, value) {
+      await writeLinks(self.repository.database, value);
+      await loadStoredLinks();
       self.services.changeChannel.postMessage({type: 'share_links'});
+    }
+
+    // The server still lists a revoked link if its note was deleted and restored while offline,
+    // or if the server was restored from a backup.
+    async function reconcileLinks(api) {
+      const links = await listLinks(api);
+      await updateStoredLinks(replaceActiveLinks, links);
+      for (const {id, revokedAt} of self.storedLinks) {
+        if (revokedAt !== null && links.some(link => link.id === id)) {
+          await deleteLink(api, id);
+        }
+      }
     }
 
     return {
@@ -35,41 +63,57 @@ export const ShareLinks = FeatureStore.named('ShareLinks')
         Object.assign(self, state);
       },
       start() {
-        const {account} = self.root;
+        const {account, sync} = self.root;
         const {changeChannel, lifecycle} = self.services;
-        const refreshIfSignedIn = () => account.token && self.refreshLinks();
-        self.status = 'loading';
-        self.addCleanup(reaction(() => account.token, refreshIfSignedIn));
-        self.addCleanup(
-          lifecycle.subscribe(
-            state => state !== 'background' && refreshIfSignedIn(),
-          ),
+        const scheduleRefresh = debounce(
+          self.refreshLinks,
+          REVOCATION_DELAY_MS,
         );
-        self.addCleanup(
+        self.status = 'loading';
+        [
+          scheduleRefresh.cancel,
+          reaction(() => account.token, self.refreshLinks),
+          reaction(
+            () => sync.lastSyncAt,
+            () => self.status === 'failed' && self.refreshLinks(),
+          ),
+          lifecycle.subscribe(
+            state => state !== 'background' && self.refreshLinks(),
+          ),
+          self.repository.subscribe(({source}) => {
+            if (source === 'local' && self.links.length > 0) {
+              scheduleRefresh();
+            }
+          }),
           changeChannel.subscribe(
             ({type}) => type === 'share_links' && loadStoredLinks(),
           ),
-        );
+        ].forEach(self.addCleanup);
         return loadStoredLinks();
       },
-      /** Replaces the list with the server's. Never rejects; a failure sets `status`. */
-      refreshLinks() {
-        const {api} = self.root.account;
+      /** Brings the list up to date with the server. Never rejects; a failure sets `status`. */
+      async refreshLinks() {
+        const {api, token} = self.root.account;
+        if (!token) {
+          return;
+        }
         self.status = 'loading';
-        return enqueueTask(async () => storeLinks(await listLinks(api))).then(
-          () => self.setState({status: 'loaded'}),
-          () => self.setState({status: 'failed'}),
-        );
+        try {
+          await updateStoredLinks(
+            markDeletedNoteLinksRevoked,
+            Date.now() - UNDO_TIMEOUT_MS,
+          );
+          await enqueueTask(() => reconcileLinks(api));
+          self.setState({status: 'loaded'});
+        } catch {
+          self.setState({status: 'failed'});
+        }
       },
       addLink: link =>
-        enqueueTask(() =>
-          storeLinks([link, ...self.links.filter(({id}) => id !== link.id)]),
-        ),
+        enqueueTask(() => updateStoredLinks(insertShareLink, link)),
       async revokeLink(linkId) {
         await deleteLink(self.root.account.api, linkId);
-        await enqueueTask(() =>
-          storeLinks(self.links.filter(({id}) => id !== linkId)),
-        );
+        await updateStoredLinks(markLinkRevoked, linkId);
       },
     };
   });

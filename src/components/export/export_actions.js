@@ -37,6 +37,9 @@ function getHint({format, linkUrl}) {
 export const ExportActions = observer(({session, onSubmit}) => {
   const hasShareSheet = useStore().services.share.hasShareSheet();
   const {format, isEmpty, linkUrl, progress} = session;
+  // The share sheets of desktop systems cannot save a file.
+  const canDownload =
+    format === 'image' && hasShareSheet && Platform.OS === 'web';
   const canSubmit = !linkUrl || hasShareSheet;
   return (
     <>
@@ -72,13 +75,22 @@ export const ExportActions = observer(({session, onSubmit}) => {
               onPress={() => session.copyOutput()}
             />
           )}
+          {canDownload && (
+            <Button
+              variant="secondary"
+              label="Download"
+              disabled={isEmpty}
+              style={styles.button}
+              onPress={() => onSubmit({prefersDownload: true})}
+            />
+          )}
           {canSubmit && (
             <Button
               testID="export-submit"
               label={getSubmitLabel(session, hasShareSheet)}
               disabled={isEmpty}
               style={styles.button}
-              onPress={onSubmit}
+              onPress={() => onSubmit()}
             />
           )}
         </View>

@@ -69,6 +69,15 @@ export const ExportOptions = observer(({session, onPressRange}) => {
         onChange={isOn => session.setIncludesTimestamps(isOn)}
       />
       <TimeStylePicker session={session} />
+      {!session.request.noteId && (
+        <SwitchCell
+          label="Include note titles"
+          isOn={session.includesNoteTitles}
+          onChange={includesNoteTitles =>
+            session.updateOptions({includesNoteTitles})
+          }
+        />
+      )}
       <Cell
         testID="export-range"
         label="Range"

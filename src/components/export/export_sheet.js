@@ -13,14 +13,13 @@ import {FormatPicker} from './format_picker';
 import {ImageRenderer} from './image_renderer';
 import {RangePicker} from './range_picker';
 
-export default observer(function ExportSheet({request}) {
+export const ExportSheet = observer(({request, onClose}) => {
   const store = useStore();
   const theme = useTheme();
   const navigation = useNavigation();
   const rendererRef = useRef(null);
   const [session] = useState(() => new ExportSession(store, request));
   const [isChoosingRange, setIsChoosingRange] = useState(false);
-  const {closeSheet} = store.exporter;
 
   useEffect(() => {
     session.loadSource();
@@ -33,17 +32,21 @@ export default observer(function ExportSheet({request}) {
     const routeKey = getRouteKey();
     return navigation.addListener(
       'state',
-      () => getRouteKey() !== routeKey && closeSheet(),
+      () => getRouteKey() !== routeKey && onClose(),
     );
-  }, [navigation, closeSheet]);
+  }, [navigation, onClose]);
 
   const footer = isChoosingRange ? (
     <Button label="Done" onPress={() => setIsChoosingRange(false)} />
   ) : (
     <ExportActions
       session={session}
-      onSubmit={() =>
-        session.runExport({theme: theme.name, renderer: rendererRef.current})
+      onSubmit={options =>
+        session.runExport({
+          ...options,
+          theme: theme.name,
+          renderer: rendererRef.current,
+        })
       }
     />
   );
@@ -53,7 +56,7 @@ export default observer(function ExportSheet({request}) {
       <Sheet
         title={isChoosingRange ? 'Range' : 'Export'}
         footer={footer}
-        onClose={closeSheet}>
+        onClose={onClose}>
         {isChoosingRange ? (
           <RangePicker session={session} />
         ) : (

@@ -1,10 +1,12 @@
 import {observer} from 'mobx-react';
-import {lazy, Suspense} from 'react';
+import {createLazyComponent} from '../lazy/lazy_component';
 import {useStore} from '../store_context';
 
-const ExportSheet = lazy(() => import('./export_sheet'));
+const ExportSheet = createLazyComponent(
+  async () => (await import('./export_sheet')).ExportSheet,
+);
 
 export const ExportSheetHost = observer(() => {
-  const {request} = useStore().exporter;
-  return <Suspense>{request && <ExportSheet request={request} />}</Suspense>;
+  const {request, closeSheet} = useStore().exporter;
+  return request && <ExportSheet request={request} onClose={closeSheet} />;
 });

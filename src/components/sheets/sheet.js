@@ -1,13 +1,11 @@
-import {lazy, Suspense, useEffect} from 'react';
+import {useEffect} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import X from 'lucide-react-native/icons/x';
 import {AppText} from '../app_text';
 import {IconButton} from '../controls/icon_button';
+import {BottomSheet} from '../lazy/gesture_components';
 import {hasMousePointer, PAGE_MARGIN} from '../theme/metrics';
 import {Dialog} from './dialog';
-
-// Loaded on demand, because it depends on Reanimated.
-const BottomSheet = lazy(() => import('./bottom_sheet'));
 
 /**
  * A modal that is open while mounted: a bottom sheet for touch, a centred dialog for a mouse.
@@ -21,31 +19,29 @@ export function Sheet({title, footer, onClose, children}) {
     }
   }, [Container]);
   return (
-    <Suspense>
-      <Container
-        title={title}
-        onClose={onClose}
-        header={
-          <View style={styles.header}>
-            <AppText
-              role="heading"
-              aria-level={2}
-              variant="title"
-              style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton
-              icon={X}
-              label="Close"
-              color="secondaryText"
-              onPress={() => onClose()}
-            />
-          </View>
-        }
-        footer={<View style={styles.footer}>{footer}</View>}>
-        <View style={styles.content}>{children}</View>
-      </Container>
-    </Suspense>
+    <Container
+      title={title}
+      onClose={onClose}
+      header={
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="title"
+            style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton
+            icon={X}
+            label="Close"
+            color="secondaryText"
+            onPress={() => onClose()}
+          />
+        </View>
+      }
+      footer={<View style={styles.footer}>{footer}</View>}>
+      <View style={styles.content}>{children}</View>
+    </Container>
   );
 }
 

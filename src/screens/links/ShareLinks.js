@@ -47,10 +47,8 @@ export const ShareLinksScreen = observer(({navigation}) => {
   const header = <ScreenHeader title="Share links" />;
 
   useEffect(() => {
-    if (account.token) {
-      shareLinks.refreshLinks();
-    }
-  }, [account, shareLinks]);
+    shareLinks.refreshLinks();
+  }, [shareLinks]);
 
   return isSignInRequired || shareLinks.links.length === 0 ? (
     <Screen header={header}>

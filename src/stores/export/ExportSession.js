@@ -1,10 +1,10 @@
 import {action, computed, makeObservable, observableRef} from 'mobx';
+import {getRangeTitle} from '../../../common/snapshot';
 import {getDay} from '../../../common/time';
 import {buildSnapshot, buildText} from '../../export/content';
 import {ExportTask} from '../../export/ExportTask';
 import {loadSource} from '../../export/source';
 import {EXPORT_RUNNERS} from './export_runners';
-import {LinkError} from './link_publishing';
 
 const PREVIEW_ENTRY_COUNT = 12;
 
@@ -24,6 +24,8 @@ export class ExportSession {
   chosenDays = new Set();
   timeStyle = 'clock';
   includeTsLink = true;
+  /** Off at first, because a note's title is its first line, which the reader may not be meant to see. */
+  includesNoteTitles = false;
   /** `{label, fraction}` while an output is prepared. */
   progress = null;
   /** URL of the link that was published with the current options. */
@@ -31,6 +33,7 @@ export class ExportSession {
 
   #root;
   #task = null;
+  #isRunning = false;
   #sourcePromise = null;
 
   constructor(root, request) {
@@ -44,6 +47,7 @@ export class ExportSession {
       chosenDays: observableRef,
       timeStyle: observableRef,
       includeTsLink: observableRef,
+      includesNoteTitles: observableRef,
       progress: observableRef,
       linkUrl: observableRef,
       entryDays: computed,
@@ -91,6 +95,10 @@ export class ExportSession {
       );
     }
     return this.range === 'selection' ? this.selectedEntries : this.allEntries;
+  }
+
+  get title() {
+    return this.request.title ?? getRangeTitle(this.entries);
   }
 
   get isEmpty() {
@@ -144,9 +152,12 @@ export class ExportSession {
     return this.#buildContent(buildSnapshot, {theme, isPreview});
   }
 
-  /** Produces and shares the output. `renderer` draws images; see `generateImageFiles`. */
-  runExport({theme, renderer}) {
-    return this.#runTask(EXPORT_RUNNERS[this.format], {theme, renderer});
+  /**
+   * Produces and shares the output. `options` is `{theme, renderer, prefersDownload}`; see
+   * `generateImageFiles` for `renderer`.
+   */
+  runExport(options) {
+    return this.#runTask(EXPORT_RUNNERS[this.format], options);
   }
 
   /** Copies the published link if there is one, and otherwise the text export. */
@@ -156,6 +167,11 @@ export class ExportSession {
 
   cancelExport() {
     this.#task?.cancel();
+    this.#finishRun();
+  }
+
+  #finishRun() {
+    this.#isRunning = false;
     this.setState({progress: null});
   }
 
@@ -169,6 +185,7 @@ export class ExportSession {
       {...this.source, entries: this.entries},
       {
         theme,
+        includesNoteTitles: this.includesNoteTitles,
         timeStyle: this.includesTimestamps ? this.timeStyle : null,
         uses24HourClock: this.#root.clock.uses24HourClock,
       },
@@ -177,7 +194,12 @@ export class ExportSession {
   }
 
   async #runTask(run, options) {
+    // A second tap can arrive before the share sheet appears.
+    if (this.#isRunning) {
+      return;
+    }
     this.cancelExport();
+    this.#isRunning = true;
     const root = this.#root;
     const task = new ExportTask(progress => this.setState({progress}));
     this.#task = task;
@@ -198,15 +220,11 @@ export class ExportSession {
       }
     } catch (error) {
       if (!task.isCancelled) {
-        root.toasts.showToast(
-          error instanceof LinkError
-            ? error.userMessage
-            : 'Export failed, try again',
-        );
+        root.toasts.showToast(error.userMessage ?? 'Export failed, try again');
       }
     } finally {
       if (!task.isCancelled) {
-        this.setState({progress: null});
+        this.#finishRun();
       }
     }
   }

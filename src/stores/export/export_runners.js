@@ -6,13 +6,17 @@ import {publishLink} from './link_publishing';
 // Longer text is shared as a file, because Android limits the size of an intent.
 const MAX_MESSAGE_LENGTH = 20_000;
 
-async function shareFiles(files, extension, {root, session, task}) {
-  const {title} = session.source;
+async function shareFiles(
+  files,
+  extension,
+  {root, session, task, prefersDownload},
+) {
+  const {title} = session;
   task.throwIfCancelled();
   session.setState({progress: null});
   const outcome = await root.services.share.shareFiles(
     assignFileNames(files, title, extension),
-    {archiveName: createFileName(title, 'zip')},
+    {archiveName: createFileName(title, 'zip'), prefersDownload},
   );
   if (outcome === 'downloaded') {
     root.toasts.showToast('Saved to your downloads');
@@ -27,7 +31,7 @@ function createFileRunner(generateFiles, extension) {
     const files = [];
     await task.reportProgress('Preparing', 0);
     await generateFiles(session.buildSnapshot({theme}), {
-      title: session.source.title,
+      title: session.title,
       services,
       imageFiles: repository.imageFiles,
       renderer,

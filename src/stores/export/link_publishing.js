@@ -12,7 +12,7 @@ import {reconcileNoteRow} from '../repository/note_deletion';
 const SIGN_IN_MESSAGE = 'Sign in under Settings to create a link';
 
 const USER_MESSAGES = {
-  offline: 'You are offline. Connect to create a link',
+  offline: 'The link could not be created. Check your connection and try again',
   unauthorized: SIGN_IN_MESSAGE,
   session_inactive: SIGN_IN_MESSAGE,
   pro_required: 'Links need an active Minuted Pro subscription',
@@ -23,7 +23,7 @@ const USER_MESSAGES = {
 };
 
 /** A failure to publish whose cause the user can act on. */
-export class LinkError extends Error {
+class LinkError extends Error {
   name = 'LinkError';
 
   constructor(code) {
