@@ -2,7 +2,9 @@
 // `options` is `{includeTimestamps, timeStyle}`; `timeStyle` is the label of a time style.
 import fs from 'node:fs/promises';
 import sharp from 'sharp';
-import {expect, getButton} from './app.js';
+import {buildEntries, buildImage} from '../../support/records.js';
+import {createEmail, signIn} from './account.js';
+import {expect, getButton, openApp, saveRecords} from './app.js';
 import {printPage, readPdf, readPng} from './pdf.js';
 
 export const getExportSheet = page =>
@@ -69,7 +71,11 @@ export async function capturePrintJob(page) {
       ({target}) => {
         if (target.srcdoc) {
           target.contentWindow.print = () => {
-            globalThis.printJob = {html: target.srcdoc, title: document.title};
+            globalThis.printJob = {
+              html: target.srcdoc,
+              title: document.title,
+              printTime: performance.now(),
+            };
           };
         }
       },
@@ -84,10 +90,8 @@ export async function capturePrintJob(page) {
 /** Opens `html` in a new tab of the app's origin, where its fonts and object URLs resolve. */
 export async function openHtml(context, html) {
   const page = await context.newPage();
-  await page.route('/print', route =>
-    route.fulfill({contentType: 'text/html', body: html}),
-  );
-  await page.goto('/print');
+  await page.goto('/shell.css');
+  await page.setContent(html);
   await page.emulateMedia({media: 'print'});
   await page.evaluate(async () => {
     document.body.getBoundingClientRect();
@@ -140,3 +144,38 @@ export async function writePhotoFile(page, image, color) {
     [image.id, bytes.toString('base64')],
   );
 }
+
+/** The colour of every photo of `openNote`; JPEG encodes it without loss. */
+export const PHOTO_COLOR = '#808080';
+
+/**
+ * Stores a note of `items` (see `buildEntries`) and opens it. `photoIndexes` name the entries
+ * that get a photo. With `isPro`, a new Pro user signs in.
+ */
+export async function openNote(
+  page,
+  items,
+  {theme, photoIndexes = [], isPro} = {},
+) {
+  const entries = buildEntries(items);
+  const images = photoIndexes.map(index => buildImage(entries[index]));
+  await openApp(page, '/settings');
+  for (const image of images) {
+    await writePhotoFile(page, image, PHOTO_COLOR);
+  }
+  await saveRecords(page, {entries, images});
+  await openApp(page, `/notes/${entries[0].noteId}`);
+  if (isPro) {
+    await signIn(page, createEmail());
+  }
+  if (theme) {
+    await setTheme(page, theme);
+  }
+  return {entries, images};
+}
+
+export const setTheme = (page, themeName) =>
+  page.evaluate(
+    theme => globalThis.minuted.store.settings.updateValues({theme}),
+    themeName,
+  );
