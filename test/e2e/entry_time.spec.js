@@ -2,7 +2,13 @@ import {THEMES} from '../../common/themes.js';
 import {PHONE} from '../support/chromium.js';
 import {BASE_TIME, buildEntries} from '../support/records.js';
 import {createEmail, signIn} from './support/account.js';
-import {expect, openApp, openAppWithRecords, test} from './support/app.js';
+import {
+  expect,
+  getButton,
+  openApp,
+  openAppWithRecords,
+  test,
+} from './support/app.js';
 import {
   expectRowTexts,
   getEntryInput,
@@ -52,6 +58,19 @@ test.describe('with touch', () => {
     await page.keyboard.type('lo');
     await expectRowTexts(page, ['hello']);
     await expect(getDetails(page)).toBeHidden();
+  });
+
+  test('a second tap, or a tap on the toolbar, closes the details', async ({
+    page,
+  }) => {
+    const entries = buildEntries(['hello']);
+    await openAppWithRecords(page, {entries}, `/notes/${entries[0].noteId}`);
+    for (const target of [getTime(page, 'hello'), getButton(page, 'Export')]) {
+      await getTime(page, 'hello').tap();
+      await expect(getDetails(page)).toBeVisible();
+      await target.tap();
+      await expect(getDetails(page)).toBeHidden();
+    }
   });
 });
 

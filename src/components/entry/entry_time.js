@@ -24,14 +24,15 @@ function useIs24HourClock() {
   return useSyncExternalStore(subscribe, () => clock.uses24HourClock);
 }
 
-function getGutterWidth(uses24HourClock, fontScale) {
+function getTimeWidth(uses24HourClock, fontScale) {
   const timeWidth = uses24HourClock ? TIME_WIDTH_24_HOUR : TIME_WIDTH_12_HOUR;
-  return Math.ceil(timeWidth * fontScale) + GUTTER_GAP;
+  return Math.ceil(timeWidth * fontScale);
 }
 
 /** Returns the width of the time gutter, including its gap to the text. */
 export function useGutterWidth() {
-  return getGutterWidth(useIs24HourClock(), useWindowDimensions().fontScale);
+  const {fontScale} = useWindowDimensions();
+  return getTimeWidth(useIs24HourClock(), fontScale) + GUTTER_GAP;
 }
 
 /**
@@ -64,7 +65,7 @@ export function EntryTime({entry, isActive, ...textProps}) {
       ref={anchorRef}
       style={[
         styles.gutter,
-        {top, width: getGutterWidth(uses24HourClock, fontScale)},
+        {top, width: getTimeWidth(uses24HourClock, fontScale)},
       ]}
       {...triggerProps}
       {...textProps}>
@@ -82,6 +83,8 @@ const useStyles = createStylesHook(theme => ({
     ...theme.typography.entry,
     alignSelf: 'flex-start',
     flexShrink: 0,
+    // A tap in the gap belongs to the row, which puts the caret before the first character.
+    marginEnd: GUTTER_GAP,
     // Extends the touch target over the row's padding.
     marginVertical: -5,
     paddingVertical: 5,

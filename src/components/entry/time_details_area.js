@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {createContext, useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {readTimeDetails} from '../../database/time_details';
@@ -20,6 +21,7 @@ const measureFrame = view =>
  */
 export function TimeDetailsArea({isDisabled, children}) {
   const {repository} = useStore();
+  const navigation = useNavigation();
   const areaRef = useRef(null);
   const [popover, setPopover] = useState(null);
 
@@ -66,10 +68,11 @@ export function TimeDetailsArea({isDisabled, children}) {
       const subscriptions = [
         subscribeToDismissal(controls.hideDetails),
         repository.subscribe(controls.hideDetails),
+        navigation.addListener('blur', controls.hideDetails),
       ];
       return () => subscriptions.forEach(unsubscribe => unsubscribe());
     }
-  }, [isOpen, controls, repository]);
+  }, [isOpen, controls, navigation, repository]);
 
   return (
     <View

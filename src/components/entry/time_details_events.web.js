@@ -29,7 +29,7 @@ export function getTriggerProps({isActive, showDetails, hideDetails}) {
   };
 }
 
-/** Calls `listener` on events that can move the time under the popover, and leaves them unhandled. */
+/** Calls `listener` on any key, touch, scroll or resize, and leaves the event unhandled. */
 export function subscribeToDismissal(listener) {
   const controller = new AbortController();
   for (const type of ['keydown', 'input', 'scroll', 'resize']) {
@@ -38,5 +38,7 @@ export function subscribeToDismissal(listener) {
       signal: controller.signal,
     });
   }
+  // Not captured, so that `TimeDetailsArea` sees a touch inside it first.
+  window.addEventListener('touchstart', listener, controller);
   return () => controller.abort();
 }

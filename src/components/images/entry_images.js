@@ -1,11 +1,9 @@
-import {lazy, Suspense, useState} from 'react';
+import {useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import {Touchable} from '../controls/touchable';
+import {ImageViewer} from '../lazy/gesture_components';
 import {createStylesHook} from '../theme/theme';
 import {StoredImage} from './stored_image';
-
-// Loaded on demand, because it depends on Reanimated.
-const ImageViewer = lazy(() => import('./image_viewer'));
 
 /**
  * Thumbnails of `images`. A press opens the viewer, or calls `onPress` if that is given. With
@@ -43,15 +41,13 @@ export function EntryImages({images, onRemove, onPress, onLongPress}) {
         </Touchable>
       ))}
       {viewedIndex >= 0 && (
-        <Suspense>
-          <ImageViewer
-            images={images}
-            index={viewedIndex}
-            onChangeIndex={index => setViewedId(images[index].id)}
-            onRemove={onRemove}
-            onClose={() => setViewedId(null)}
-          />
-        </Suspense>
+        <ImageViewer
+          images={images}
+          index={viewedIndex}
+          onChangeIndex={index => setViewedId(images[index].id)}
+          onRemove={onRemove}
+          onClose={() => setViewedId(null)}
+        />
       )}
     </View>
   );
