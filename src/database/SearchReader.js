@@ -5,7 +5,7 @@ import {
 } from './result_entries';
 import {readNewestMatches, readOlderMatches} from './search_matches';
 
-const FIRST_WINDOW_SIZE = 400;
+const FIRST_WINDOW_SIZE = 160;
 const WINDOW_GROWTH_FACTOR = 4;
 
 /**
@@ -13,7 +13,7 @@ const WINDOW_GROWTH_FACTOR = 4;
  * item with `title`, `matchCount` and `isCollapsed`, then its matches, newest first.
  *
  * It finds notes in windows of the newest matches, and looks for a note's older matches only when
- * that note reaches a page. The first page therefore costs the same for any number of matches.
+ * that note reaches a page. The cost of a page thus depends on its notes, not on all matches.
  */
 export class SearchReader {
   #database;

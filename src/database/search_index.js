@@ -1,6 +1,6 @@
 import {parseTags} from '../../common/tags';
 import {foldText} from '../utils/search_text';
-import {buildSearchKeySql} from './search_key';
+import {buildHourSql, buildTextKeySql} from './search_key';
 import {separateCharacters} from './search_trigrams';
 
 const STORED_ENTRY_JOIN = `
@@ -9,10 +9,10 @@ const STORED_ENTRY_JOIN = `
 
 // Ordered because FTS5 starts a new segment whenever a rowid is lower than the previous one.
 const INSERT_TEXTS_SQL = `
-  INSERT INTO search_inputs (searchKey, noteId, createdAt, sortKey, foldedText, separatedText)
-  SELECT ${buildSearchKeySql('entries')} AS searchKey, noteId, createdAt, sortKey,
+  INSERT INTO search_inputs (textKey, noteId, createdAt, sortKey, foldedText, separatedText)
+  SELECT ${buildTextKeySql('entries')} AS textKey, noteId, createdAt, sortKey,
     item.value ->> 'foldedText', item.value ->> 'separatedText'
-  FROM ${STORED_ENTRY_JOIN} ORDER BY searchKey`;
+  FROM ${STORED_ENTRY_JOIN} ORDER BY ${buildHourSql('createdAt')}, textKey`;
 
 const INSERT_TAGS_SQL = `
   INSERT INTO entry_tags (entryId, tag, createdAt)

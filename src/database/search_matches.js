@@ -1,18 +1,19 @@
-import {HOUR_MS} from '../../common/time';
 import {
-  buildFirstKeySql,
-  buildSearchKeySql,
-  KEY_HOUR_SQL,
-  KEY_LOCAL_ID_SQL,
-  MAX_KEY_HOUR,
+  buildFirstIndexKeySql,
+  buildFirstTextKeySql,
+  buildHourSql,
+  END_HOUR,
+  LOCAL_ID_MASK,
+  TEXT_KEY_MASK,
 } from './search_key';
 import {buildIndexQuery} from './search_trigrams';
 
 // SQLite limits the depth of an expression, so further terms are passed as one JSON array.
 const MAX_INLINE_TERM_COUNT = 8;
 
-const LOCAL_IDS_SQL = `json_group_array(
-  ${KEY_LOCAL_ID_SQL} ORDER BY createdAt DESC, sortKey DESC)`;
+const HOUR_SQL = buildHourSql('createdAt');
+const LOCAL_ID_SQL = `textKey & ${LOCAL_ID_MASK} AS localId`;
+const MATCH_ORDER_SQL = 'ORDER BY createdAt DESC, sortKey DESC';
 
 /** Builds the condition that `foldedText` contains all `terms`, as `{sql, params}`. */
 function buildTermFilter(terms) {
@@ -35,20 +36,21 @@ function buildTermFilter(terms) {
 export async function readNewestMatches(
   database,
   terms,
-  {beforeHour = MAX_KEY_HOUR, limit},
+  {beforeHour = END_HOUR, limit},
 ) {
   const filter = buildTermFilter(terms);
   const [row] = await database.executeQuery(
     `WITH matches AS MATERIALIZED (
-      SELECT searchKey, noteId, createdAt, sortKey
-      FROM search_index(?) CROSS JOIN search_texts ON searchKey = +search_index.rowid
-      WHERE ${filter.sql} AND search_index.rowid < ${buildFirstKeySql('?')}
+      SELECT ${LOCAL_ID_SQL}, noteId, createdAt, sortKey
+      FROM search_index(?) CROSS JOIN search_texts ON textKey = search_index.rowid & ${TEXT_KEY_MASK}
+      WHERE ${filter.sql} AND search_index.rowid < ${buildFirstIndexKeySql('?')}
       ORDER BY search_index.rowid DESC LIMIT ?
     ), bound AS MATERIALIZED (
-      SELECT iif(count(*) < ?, NULL, min(${KEY_HOUR_SQL}) + 1) AS beforeHour FROM matches
+      SELECT iif(count(*) < ?, NULL, min(${HOUR_SQL}) + 1) AS beforeHour FROM matches
     ), note_matches AS (
-      SELECT noteId, max(createdAt) AS lastMatchAt, ${LOCAL_IDS_SQL} AS localIds
-      FROM bound, matches WHERE beforeHour IS NULL OR ${KEY_HOUR_SQL} >= beforeHour
+      SELECT noteId, max(createdAt) AS lastMatchAt,
+        json_group_array(localId ${MATCH_ORDER_SQL}) AS localIds
+      FROM bound, matches WHERE beforeHour IS NULL OR ${HOUR_SQL} >= beforeHour
       GROUP BY noteId
     )
     SELECT (SELECT beforeHour FROM bound) AS beforeHour, json_group_array(
@@ -63,20 +65,16 @@ export async function readNewestMatches(
 /** Reads for each of `noteIds` the `localId` of its matches before `beforeHour`, newest first. */
 export async function readOlderMatches(database, terms, {noteIds, beforeHour}) {
   const filter = buildTermFilter(terms);
+  const firstKeySql = buildFirstTextKeySql('note.value');
   const rows = await database.executeQuery(
-    `SELECT (
-      SELECT ${LOCAL_IDS_SQL} FROM (
-        SELECT search_texts.* FROM entries INDEXED BY entries_by_note_time
-        CROSS JOIN search_texts ON searchKey = ${buildSearchKeySql('entries')}
-        WHERE entries.noteId = note.value AND isVisible AND entries.createdAt <= ?
-          AND ${KEY_HOUR_SQL} < ? AND ${filter.sql})
-    ) AS localIds FROM json_each(?) AS note ORDER BY note.key`,
-    [
-      beforeHour * HOUR_MS,
-      beforeHour,
-      ...filter.params,
-      JSON.stringify(noteIds),
-    ],
+    // Ordering in the subquery takes half the time of ordering in the aggregate.
+    `SELECT (SELECT json_group_array(localId) FROM (
+      SELECT ${LOCAL_ID_SQL} FROM search_texts
+      WHERE textKey BETWEEN ${firstKeySql} AND ${firstKeySql} + ${LOCAL_ID_MASK}
+        AND ${filter.sql} AND noteId = note.value AND ${HOUR_SQL} < ?
+      ${MATCH_ORDER_SQL}
+    )) AS localIds FROM json_each(?) AS note ORDER BY note.key`,
+    [...filter.params, beforeHour, JSON.stringify(noteIds)],
   );
   return rows.map(row => JSON.parse(row.localIds));
 }

@@ -1,3 +1,4 @@
+import {AxeBuilder} from '@axe-core/playwright';
 import {DAY_MS, HOUR_MS} from '../../common/time.js';
 import {PHONE} from '../support/chromium.js';
 import {BASE_TIME, buildEntries} from '../support/records.js';
@@ -10,6 +11,7 @@ import {
   test,
 } from './support/app.js';
 import {getEntryRow, openNewNote, typeLines} from './support/editor.js';
+import {exportText, openExportSheet} from './support/export.js';
 import {
   expectResultRows,
   getResultRow,
@@ -17,8 +19,8 @@ import {
   scrollToResult,
 } from './support/results.js';
 
-const buildLines = (length, prefix = 'line') =>
-  buildEntries(Array.from({length}, (_, index) => `${prefix} ${index}.`));
+const buildLines = length =>
+  buildEntries(Array.from({length}, (_, index) => `line ${index}.`));
 
 const buildBugNotes = () => [
   ...buildEntries([
@@ -134,6 +136,8 @@ test('loads every match on scroll, and returns to the same position', async ({
   await getSearchInput(page).fill('line');
   await scrollToResult(page, 'line 0.');
   const row = getResultRow(page, 'line 5.');
+  // The Tab key and screen readers follow the DOM order.
+  await expect(page.getByTestId('result-row').last()).toContainText('line 0.');
   await row.hover();
   const position = await row.boundingBox();
   await row.click();
@@ -160,6 +164,51 @@ test('collapses 10,000 matches, and opens a result 9,000 entries up', async ({
   await getSearchInput(page).fill('1000.');
   await getResultRow(page, 'line 1000.').click();
   await expect(getEntryRow(page, 'line 1000.')).toBeInViewport();
+});
+
+test('exports every match, oldest first, including those not loaded', async ({
+  page,
+}) => {
+  const entries = buildLines(60);
+  await openAppWithRecords(
+    page,
+    {entries: [...entries, ...buildBugNotes()]},
+    '/search',
+  );
+  await getSearchInput(page).fill('line');
+  await openExportSheet(page);
+  await page.keyboard.press('Escape');
+  await openExportSheet(page);
+  const {text} = await exportText(page);
+  expect(text.match(/(?<=^\d\d:\d\d {2}).*/gm)).toEqual(
+    entries.map(entry => entry.text),
+  );
+});
+
+test('has no accessibility violations in Search, Tag filter and Day view', async ({
+  page,
+}) => {
+  async function expectNoViolations(testId) {
+    await page.getByTestId(testId).first().waitFor();
+    const {violations} = await new AxeBuilder({page})
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
+      .analyze();
+    expect(violations).toEqual([]);
+  }
+  await page.emulateMedia({colorScheme: 'dark'});
+  await openAppWithRecords(page, {entries: buildBugNotes()}, '/search');
+  await expectNoViolations('recent-tag');
+  await getSearchInput(page).fill('bug');
+  await expectNoViolations('search-highlight');
+  await getButton(page, 'Clear').click();
+  await page.emulateMedia({colorScheme: 'light'});
+  await getButton(page, '#bug').click();
+  await expectNoViolations('result-note-title');
+  await page.goBack();
+  await getButton(page, 'Browse by day').click();
+  await expectNoViolations('time-gap');
+  await getButton(page, 'Calendar').click();
+  await expectNoViolations('calendar-day');
 });
 
 test.describe('on a phone', () => {

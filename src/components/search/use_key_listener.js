@@ -21,7 +21,7 @@ export function useKeyListener(onKeyDown, isEnabled = true) {
         event.key &&
         !event.isComposing &&
         event.keyCode !== COMPOSITION_KEY_CODE &&
-        !event.target.closest?.('[aria-modal="true"]')
+        !document.querySelector('[aria-modal="true"]')
       ) {
         handlerRef.current(event);
       }

@@ -1,10 +1,10 @@
-import {buildSearchKeySql} from '../search_key';
+import {buildIndexKeySql, buildTextKeySql} from '../search_key';
 
-const OLD_SEARCH_KEY = buildSearchKeySql('OLD');
+const OLD_TEXT_KEY = buildTextKeySql('OLD');
 
 const REMOVE_INDEX_ROWS_SQL = `
   DELETE FROM entry_tags WHERE entryId = OLD.id;
-  DELETE FROM search_texts WHERE searchKey = ${OLD_SEARCH_KEY};`;
+  DELETE FROM search_texts WHERE textKey = ${OLD_TEXT_KEY};`;
 
 const REQUEST_COMPACTION_SQL =
   'UPDATE search_compaction SET requestCount = requestCount + 1;';
@@ -20,7 +20,7 @@ export default [
 
   // Repeats the columns that order matches, so a search reads `entries` only for displayed rows.
   `CREATE TABLE search_texts (
-    searchKey INTEGER PRIMARY KEY,
+    textKey INTEGER PRIMARY KEY,
     noteId TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
     sortKey TEXT NOT NULL,
@@ -36,25 +36,26 @@ export default [
   // Fills both tables with one statement, which is idempotent and visits each entry once.
   "CREATE VIEW search_inputs AS SELECT *, '' AS separatedText FROM search_texts",
   `CREATE TRIGGER search_inputs_insert INSTEAD OF INSERT ON search_inputs
-    WHEN NOT EXISTS (SELECT 1 FROM search_texts WHERE searchKey = NEW.searchKey) BEGIN
+    WHEN NOT EXISTS (SELECT 1 FROM search_texts WHERE textKey = NEW.textKey) BEGIN
       INSERT INTO search_texts
-      VALUES (NEW.searchKey, NEW.noteId, NEW.createdAt, NEW.sortKey, NEW.foldedText);
+      VALUES (NEW.textKey, NEW.noteId, NEW.createdAt, NEW.sortKey, NEW.foldedText);
       INSERT INTO search_index (rowid, indexedText)
-      VALUES (NEW.searchKey, NEW.foldedText || ' ' || NEW.separatedText);
+      VALUES (${buildIndexKeySql('NEW')}, NEW.foldedText || ' ' || NEW.separatedText);
     END`,
   `CREATE TRIGGER search_texts_delete AFTER DELETE ON search_texts BEGIN
-    DELETE FROM search_index WHERE rowid = OLD.searchKey;
+    DELETE FROM search_index WHERE rowid = ${buildIndexKeySql('OLD')};
   END`,
 
-  `CREATE TRIGGER entries_unindex_update AFTER UPDATE OF text, deletedAt, createdAt ON entries
-    WHEN NEW.text <> OLD.text OR NEW.createdAt <> OLD.createdAt OR NEW.deletedAt IS NOT NULL
+  `CREATE TRIGGER entries_unindex_update
+    AFTER UPDATE OF text, createdAt, noteId, deletedAt ON entries
+    WHEN (NEW.text, NEW.createdAt, NEW.noteId) <> (OLD.text, OLD.createdAt, OLD.noteId)
+      OR NEW.deletedAt IS NOT NULL
     BEGIN ${REMOVE_INDEX_ROWS_SQL} END`,
   `CREATE TRIGGER entries_unindex_delete AFTER DELETE ON entries
     BEGIN ${REMOVE_INDEX_ROWS_SQL} END`,
-  `CREATE TRIGGER entries_reindex_position AFTER UPDATE OF noteId, sortKey ON entries
-    WHEN NEW.noteId <> OLD.noteId OR NEW.sortKey <> OLD.sortKey BEGIN
-      UPDATE search_texts SET noteId = NEW.noteId, sortKey = NEW.sortKey
-      WHERE searchKey = ${OLD_SEARCH_KEY};
+  `CREATE TRIGGER entries_reindex_position AFTER UPDATE OF sortKey ON entries
+    WHEN NEW.sortKey <> OLD.sortKey BEGIN
+      UPDATE search_texts SET sortKey = NEW.sortKey WHERE textKey = ${OLD_TEXT_KEY};
     END`,
 
   // FTS5 keeps the trigrams of removed text until their segment is merged. These triggers

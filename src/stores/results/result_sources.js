@@ -10,7 +10,8 @@ import {createTagReader, readTagSummary} from '../../database/tag_entries';
 import {readRecentTags} from '../../database/tag_suggestions';
 import {parseQuery} from '../../utils/search_text';
 
-// Sources of a `ResultList`. The `title` of a source heads its export.
+// Sources of a `ResultList`. A source's `key` identifies its results, and its `title` heads
+// their export.
 
 const RECENT_TAG_COUNT = 30;
 
@@ -26,6 +27,7 @@ export function createSearchSource(query) {
   }
   const collapsedNoteIds = new Set();
   return {
+    key: query,
     title: `Search: “${formatNoteTitle(query)}”`,
     createReader: database =>
       new SearchReader(database, terms, {collapsedNoteIds}),
@@ -40,12 +42,14 @@ export function createSearchSource(query) {
 }
 
 export const createTagSource = tag => ({
+  key: tag,
   title: `#${tag}`,
   createReader: database => createTagReader(database, tag),
   readSummary: database => readTagSummary(database, tag),
 });
 
 export const createDaySource = day => ({
+  key: day,
   title: formatLongDate(day),
   createReader: database => createDayReader(database, day),
   readSummary: database => readDaySummary(database, day),
