@@ -30,6 +30,10 @@ console.log(`App:   ${APP_URL}`);
 try {
   await startApi();
 } catch (error) {
+  if (error.code === 'EADDRINUSE') {
+    console.error(`Port ${error.port} is in use. Free it or set DEV_PORT.`);
+    process.exit(1);
+  }
   if (!(error instanceof DatabaseSetupError)) {
     throw error;
   }
