@@ -1,8 +1,9 @@
+import {RECORD_TABLES} from './local_writes';
+
 // A `selection` is `{afterRowId, includeSynced}`: the notes inserted after a row. Insertion order
 // is used because `createdAt` depends on device clocks and is in the past for imported notes.
 const NOTE_CONDITION =
   'notes.rowid > ? AND (? OR notes.serverUpdatedAt IS NULL)';
-const NOTE_IDS_SQL = `SELECT id FROM notes WHERE ${NOTE_CONDITION}`;
 
 const getParams = ({afterRowId, includeSynced}) => [
   afterRowId,
@@ -16,13 +17,14 @@ export async function readLastNoteRowId(database) {
   return row.lastRowId;
 }
 
-/** Counts the selected notes that the notes list shows. */
+/** Resolves to `{noteCount, entryCount}` of the selected notes that the notes list shows. */
 export async function countSelectedNotes(database, selection) {
-  const [row] = await database.executeQuery(
-    `SELECT count(*) AS noteCount FROM note_summaries WHERE noteId IN (${NOTE_IDS_SQL})`,
+  const [counts] = await database.executeQuery(
+    `SELECT count(*) AS noteCount, total(entryCount) AS entryCount
+      FROM notes JOIN note_summaries ON noteId = notes.id WHERE ${NOTE_CONDITION}`,
     getParams(selection),
   );
-  return row.noteCount;
+  return counts;
 }
 
 export function readSelectedNotes(database, selection) {
@@ -50,16 +52,12 @@ export async function readSelectedEntries(
   return {entries, images};
 }
 
-/** Deletes the selected notes without tombstones. Resolves to the `localPath` of their images. */
-export async function deleteSelectedNotes(database, selection) {
-  const [images] = await database.executeBatch(
-    [
-      `DELETE FROM images
-        WHERE entryId IN (SELECT id FROM entries WHERE noteId IN (${NOTE_IDS_SQL}))
-        RETURNING localPath`,
-      `DELETE FROM entries WHERE noteId IN (${NOTE_IDS_SQL})`,
-      `DELETE FROM notes WHERE ${NOTE_CONDITION}`,
-    ].map(sql => ({sql, params: getParams(selection)})),
+/** Deletes rows without leaving tombstones. `ids` is `{notes, entries, images}`, each optional. */
+export function deleteRecords(database, ids) {
+  return database.executeBatch(
+    RECORD_TABLES.map(table => ({
+      sql: `DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
+      params: [JSON.stringify(ids[table] ?? [])],
+    })),
   );
-  return images.map(({localPath}) => localPath).filter(Boolean);
 }

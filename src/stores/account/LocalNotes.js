@@ -54,7 +54,7 @@ export const LocalNotes = Entitlement.volatile(() => ({
 
     async function countOfferedNotes(offer) {
       const {sourceName} = offer;
-      const noteCount = await runWithOffer(sourceName, (source, selection) =>
+      const {noteCount} = await runWithOffer(sourceName, (source, selection) =>
         countSelectedNotes(source.database, selection),
       );
       self.setValues({
@@ -107,10 +107,11 @@ export const LocalNotes = Entitlement.volatile(() => ({
             self.state.discardedNames.map(deleteDiscardedDatabase),
           ),
         ),
-      async acceptOffer(offer) {
+      /** Moves the notes of `offer`, and calls `onProgress` with the completed fraction. */
+      async acceptOffer(offer, {onProgress} = {}) {
         await enqueueTask(() =>
           runWithOffer(offer.sourceName, (source, selection) =>
-            moveNotes({source, target: self.repository, selection}),
+            moveNotes({source, target: self.repository, selection, onProgress}),
           ),
         );
         self.updateState(state => applyOfferCompletion(state, offer));

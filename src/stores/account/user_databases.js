@@ -1,6 +1,8 @@
 import {noop} from 'es-toolkit/function/noop';
+import {mapValues} from 'es-toolkit/object/mapValues';
 import {
-  deleteSelectedNotes,
+  countSelectedNotes,
+  deleteRecords,
   readSelectedEntries,
   readSelectedNotes,
 } from '../../database/account_records';
@@ -8,6 +10,8 @@ import {RecoveryLog} from '../repository/RecoveryLog';
 import {Repository} from '../repository/Repository';
 
 const MOVE_BATCH_SIZE = 500;
+
+const getIds = records => records.map(({id}) => id);
 
 /** Opens `databaseName`, which must not be the app's open database, for `task(repository)`. */
 export async function runWithRepository(services, databaseName, task) {
@@ -24,7 +28,12 @@ export async function runWithRepository(services, databaseName, task) {
  * Moves the notes of `selection` from the repository `source` to `target`. Nothing is deleted
  * until everything is copied, so an interrupted move can be repeated.
  */
-export async function moveNotes({source, target, selection}) {
+export async function moveNotes({
+  source,
+  target,
+  selection,
+  onProgress = noop,
+}) {
   const {database, imageFiles} = target;
   const storedPaths = new Set(await source.imageFiles.listImages());
 
@@ -41,24 +50,41 @@ export async function moveNotes({source, target, selection}) {
       : null;
   }
 
-  await saveRecords({
-    notes: await readSelectedNotes(source.database, selection),
-  });
+  const {entryCount} = await countSelectedNotes(source.database, selection);
+  let processedCount = 0;
+  // Each entry is processed twice. `entryCount` omits tombstones.
+  function reportProgress({entries}) {
+    processedCount += entries.length;
+    onProgress(Math.min(processedCount / (2 * entryCount), 1));
+  }
+
+  const notes = await readSelectedNotes(source.database, selection);
+  await saveRecords({notes});
+  const copiedBatches = [];
   let afterLocalId = 0;
   while (afterLocalId !== undefined) {
     const records = await readSelectedEntries(source.database, selection, {
       afterLocalId,
       limit: MOVE_BATCH_SIZE,
     });
+    copiedBatches.push({
+      ids: mapValues(records, getIds),
+      localPaths: records.images.flatMap(({localPath}) => localPath ?? []),
+    });
     for (const image of records.images) {
       image.localPath = await copyImageFile(image);
     }
     await saveRecords(records);
+    reportProgress(records);
     afterLocalId = records.entries.at(-1)?.localId;
   }
-  await source.imageFiles.removeImages(
-    await deleteSelectedNotes(source.database, selection),
-  );
+
+  for (const {ids, localPaths} of copiedBatches) {
+    await deleteRecords(source.database, ids);
+    await source.imageFiles.removeImages(localPaths);
+    reportProgress(ids);
+  }
+  await deleteRecords(source.database, {notes: getIds(notes)});
 }
 
 /** Deletes a closed database with its image files and recovery logs. */

@@ -194,7 +194,9 @@ test('no sequence of actions pairs a token with another user’s notes, or stran
       store.account.isSignedIn && store.account.signOut({removeNotes: true}),
     expireToken: () => store.account.discardToken(store.account.token),
     acceptOffers: () =>
-      Promise.all(store.account.noteOffers.map(store.account.acceptOffer)),
+      Promise.all(
+        store.account.noteOffers.map(offer => store.account.acceptOffer(offer)),
+      ),
     restartApp,
     async deleteAccount() {
       if (store.account.token) {
