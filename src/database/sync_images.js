@@ -10,10 +10,13 @@ const TRANSFER_CONDITIONS = {
   download: AWAITS_DOWNLOAD_SQL,
 };
 
+const buildTransferSource = direction =>
+  `images INDEXED BY images_to_${direction} WHERE ${TRANSFER_CONDITIONS[direction]}`;
+
 /** Reads images to transfer in `direction` (`upload` or `download`): live first, newest first. */
 export function readImagesToTransfer(database, direction, limit) {
   return database.executeQuery(
-    `SELECT id, localPath FROM images WHERE ${TRANSFER_CONDITIONS[direction]}
+    `SELECT id, localPath FROM ${buildTransferSource(direction)}
       ORDER BY deletedAt, createdAt DESC LIMIT ?`,
     [limit],
   );
@@ -21,7 +24,7 @@ export function readImagesToTransfer(database, direction, limit) {
 
 export async function countImagesToTransfer(database, direction) {
   const [{imageCount}] = await database.executeQuery(
-    `SELECT count(*) AS imageCount FROM images WHERE ${TRANSFER_CONDITIONS[direction]}`,
+    `SELECT count(*) AS imageCount FROM ${buildTransferSource(direction)}`,
   );
   return imageCount;
 }

@@ -1,14 +1,7 @@
-import {CONTENT_COLUMNS, RECORD_TABLES} from './local_writes';
+import {RECORD_TABLES} from './local_writes';
+import {buildTableStatements, getSyncedColumns} from './sync_tables';
 
 const ENTITIES = {notes: 'note', entries: 'entry', images: 'image'};
-
-/** Returns the columns of `table` that a push sends and a pull overwrites. */
-export function getSyncedColumns(table) {
-  return [
-    ...CONTENT_COLUMNS[table],
-    ...['updatedAt', 'rev', 'versionId', 'baseVersionId'],
-  ];
-}
 
 // New rows and conflict copies, then edited rows, then tombstones, so moved text reaches the
 // server before its source is overwritten. It equals the expression of the push order indexes.
@@ -98,16 +91,6 @@ export async function readParentRecords(database, records) {
   return {notes, entries};
 }
 
-/** Builds `buildSql(table)` for each table whose `getItems(table)` is not empty. */
-function buildTableStatements(getItems, buildSql) {
-  return RECORD_TABLES.flatMap(table => {
-    const items = getItems(table);
-    return items.length === 0
-      ? []
-      : [{sql: buildSql(table), params: [JSON.stringify(items)]}];
-  });
-}
-
 export function incrementPushAttempts(database, records) {
   return database.executeBatch(
     buildTableStatements(
@@ -133,12 +116,13 @@ function buildAcknowledgementSql(table) {
     FROM json_each(?) AS item WHERE ${table}.id = item.value ->> 'id'`;
 }
 
-const buildRejectionSql = table => `
+// With a constant `entity`, the planner would scan the results once per outbox row.
+const REJECTION_SQL = `
   UPDATE outbox
   SET rejection = item.value ->> 'error', rejectionCycleId = item.value ->> 'cycleId',
     attempts = attempts + 1
   FROM json_each(?) AS item
-  WHERE entity = '${ENTITIES[table]}' AND entityId = item.value ->> 'id'`;
+  WHERE entity = item.value ->> 'entity' AND entityId = item.value ->> 'id'`;
 
 /**
  * Stores the server's `response` to a push of `records`, and moves the cursor past them if a pull
@@ -150,12 +134,14 @@ export async function acknowledgePush(database, {records, response, cycleId}) {
     response.results[table]
       .map((result, index) => {
         const {versionId, rev} = records[table][index];
-        return isRejected ? {...result, cycleId} : {...result, versionId, rev};
+        return isRejected
+          ? {...result, cycleId, entity: ENTITIES[table]}
+          : {...result, versionId, rev};
       })
       .filter(({status}) => (status === 'rejected') === isRejected);
   const results = await database.executeBatch([
     ...buildTableStatements(selectResults(false), buildAcknowledgementSql),
-    ...buildTableStatements(selectResults(true), buildRejectionSql),
+    ...buildTableStatements(selectResults(true), () => REJECTION_SQL),
     {
       sql: 'UPDATE sync_state SET cursor = ? WHERE cursor = ? AND NOT ? AND stagedCursor IS NULL',
       params: [latestCursor, previousCursor, Number(pullRequired)],

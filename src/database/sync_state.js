@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '../../common/time';
 import {RECORD_TABLES} from './local_writes';
 
 export const DISCARD_STAGED_PULL_STATEMENTS = [
@@ -57,9 +58,13 @@ export function saveSyncOwner(database, {userId, epoch}) {
   ]);
 }
 
+/** Writes once per minute, the precision that is displayed, so most cycles need no commit for it. */
 export function saveLastSyncAt(database, lastSyncAt) {
   return database.executeBatch([
-    {sql: 'UPDATE sync_state SET lastSyncAt = ?', params: [lastSyncAt]},
+    {
+      sql: `UPDATE sync_state SET lastSyncAt = ? WHERE lastSyncAt / ${MINUTE_MS} IS NOT ?`,
+      params: [lastSyncAt, Math.floor(lastSyncAt / MINUTE_MS)],
+    },
   ]);
 }
 

@@ -8,7 +8,7 @@ const PENDING_COUNT_SQL = `
   WITH image_entries AS MATERIALIZED (
     SELECT noteId FROM entries WHERE NOT dirty AND id IN (
       SELECT entryId FROM images WHERE dirty
-      UNION ALL SELECT entryId FROM images
+      UNION ALL SELECT entryId FROM images INDEXED BY images_to_upload
       WHERE ${AWAITS_UPLOAD_SQL} AND (deletedAt IS NULL OR uploadRejection IS NULL)))
   SELECT (SELECT count(*) FROM entries WHERE dirty)
     + (SELECT count(*) FROM image_entries)

@@ -113,7 +113,7 @@ export const Sync = FeatureStore.named('Sync')
 
     // In a browser, this needs the network unless the module is cached.
     function loadCoordinatorModule() {
-      return import('../sync/SyncCoordinator').catch(() => {
+      return import('./transfer_chunk').catch(() => {
         self.setValues({failure: 'offline'});
         loadRetryTimer = setTimeout(updateCoordinator, LOAD_RETRY_DELAY_MS);
       });
@@ -183,6 +183,9 @@ export const Sync = FeatureStore.named('Sync')
       async syncNow() {
         self.manualSyncCount++;
         const isSaved = await self.repository.flush();
+        if (self.root.account.isExpiryUnconfirmed) {
+          await self.root.account.refreshEntitlement();
+        }
         await updateCoordinator();
         const isSynced = Boolean(await coordinator?.syncNow());
         await refreshSummary();

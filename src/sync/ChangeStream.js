@@ -72,7 +72,8 @@ export class ChangeStream {
     this.#isInBackoff = true;
     this.#timer = setTimeout(
       () => this.connect(),
-      getBackoffDelay(++this.#failureCount),
+      // The random part spreads the reconnections that follow a server restart.
+      getBackoffDelay(++this.#failureCount) * (1 - Math.random() / 2),
     );
     this.#options.onDisconnect();
   }

@@ -62,11 +62,18 @@ export class SyncSession {
       await saveSyncOwner(this.database, {userId: this.#userId, epoch});
       this.#epoch = epoch;
     } else if (epoch !== this.#epoch) {
-      await this.handleServerReset();
+      await this.#handleServerReset();
     }
   }
 
-  async handleServerReset() {
+  /** A `serverCursor` below `savedCursor` reveals a backup restored without a new epoch. */
+  async verifyCursor(savedCursor, serverCursor) {
+    if (serverCursor < savedCursor) {
+      await this.#handleServerReset();
+    }
+  }
+
+  async #handleServerReset() {
     await requeueAllRecords(this.database);
     throw new ServerResetError('The server state predates the saved cursor');
   }

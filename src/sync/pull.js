@@ -1,114 +1,74 @@
-import {
-  applyStagedRows,
-  commitStagedCursor,
-  countStagedRows,
-  readStagedRows,
-  restartPull,
-  stagePage,
-} from '../database/sync_staging';
+import {restartPull, stagePage} from '../database/sync_staging';
 import {readSyncState} from '../database/sync_state';
-import {countRecords} from './SyncApi';
+import {APPLY_BATCH_SIZE, applyChanges, applyStagedChanges} from './apply';
 
-// Bounds how long one transaction can delay autosave.
-const APPLY_BATCH_SIZE = 500;
-const MAX_EVENT_ENTRY_COUNT = 1000;
-
-/** Stages the pages after the saved position, which survives an interruption, up to the last. */
-async function stagePages(session, onProgress) {
-  const {api, database} = session;
-  let progress = null;
-  for (;;) {
-    const state = await readSyncState(database);
-    const since = state.stagedCursor ?? state.cursor;
-    const page = await api.pullPage(since, {count: progress === null});
-    await session.verifyEpoch(page.epoch);
-    if (page.nextCursor < since) {
-      // A backup was restored without a new epoch.
-      await session.handleServerReset();
-    }
-    const hasMissedTombstones =
-      since > 0 &&
-      since < page.purgeCursor &&
-      page.purgeCursor !== state.stagedPurgeCursor;
-    if (hasMissedTombstones) {
-      await restartPull(database);
-      progress = null;
-      continue;
-    }
-    await stagePage(database, page, {
-      isFullPull: since === 0 || state.stagedPurgeCursor !== null,
-    });
-    if (!page.hasMore) {
-      return;
-    }
-    progress = {
-      phase: 'pull',
-      completedCount:
-        (progress?.completedCount ?? 0) + countRecords(page.records),
-      totalCount: progress?.totalCount ?? page.totalCount,
-    };
-    onProgress(progress);
-  }
-}
-
-function listChangedEntryIds({tableName, recordId, record, ...row}) {
-  if (tableName === 'entries') {
-    return record?.versionId === row.localVersionId ? [] : [recordId];
-  }
-  return [record?.entryId, row.localEntryId].filter(Boolean);
-}
-
-/** Publishes and removes the changes of every note of `entryIdsByNote` but `incompleteNoteId`. */
-function publishChanges(repository, entryIdsByNote, incompleteNoteId) {
-  const noteIds = [...entryIdsByNote.keys()].filter(
-    noteId => noteId !== incompleteNoteId,
+function listChanges(records) {
+  return Object.entries(records).flatMap(([tableName, tableRecords]) =>
+    tableRecords.map(record => ({
+      tableName,
+      recordId: record.id,
+      noteId: record.noteId ?? record.id,
+      record,
+    })),
   );
-  const entryIds = noteIds.flatMap(noteId => [...entryIdsByNote.get(noteId)]);
-  noteIds.forEach(noteId => entryIdsByNote.delete(noteId));
-  if (noteIds.length > 0) {
-    repository.publishChange({
-      source: 'sync',
-      noteIds,
-      entryIds: entryIds.length > MAX_EVENT_ENTRY_COUNT ? null : entryIds,
-    });
-  }
 }
 
-/** Applies the staged rows in bounded transactions, and announces a note once it is complete. */
-async function applyStagedPages(session, onProgress) {
-  const {database, imageFiles, repository} = session;
-  const totalCount = await countStagedRows(database);
-  const entryIdsByNote = new Map();
-  try {
-    for (let index = 0; index < totalCount; index += APPLY_BATCH_SIZE) {
-      if (totalCount > APPLY_BATCH_SIZE) {
-        onProgress({phase: 'apply', completedCount: index, totalCount});
-      }
-      const rows = await readStagedRows(database, APPLY_BATCH_SIZE);
-      if (!(await repository.flush())) {
-        throw new Error('Pending autosave changes could not be written');
-      }
-      const releasedPaths = await applyStagedRows(database, rows);
-      for (const row of rows) {
-        const entryIds = entryIdsByNote.get(row.noteId) ?? new Set();
-        listChangedEntryIds(row).forEach(entryId => entryIds.add(entryId));
-        entryIdsByNote.set(row.noteId, entryIds);
-      }
-      if (releasedPaths.length > 0) {
-        await imageFiles.removeImages(releasedPaths);
-      }
-      if (rows.length === APPLY_BATCH_SIZE) {
-        publishChanges(repository, entryIdsByNote, rows.at(-1).noteId);
-      }
-    }
-  } finally {
-    publishChanges(repository, entryIdsByNote);
+/** Fetches the page after the saved position. If tombstones were purged before it, restarts at 0. */
+async function fetchNextPage(session, {count}) {
+  const {api, database} = session;
+  const {cursor, stagedCursor, stagedPurgeCursor} =
+    await readSyncState(database);
+  const since = stagedCursor ?? cursor;
+  const page = await api.pullPage(since, {count});
+  await session.verifyEpoch(page.epoch);
+  await session.verifyCursor(since, page.nextCursor);
+  const hasMissedTombstones =
+    since > 0 &&
+    since < page.purgeCursor &&
+    page.purgeCursor !== stagedPurgeCursor;
+  if (hasMissedTombstones) {
+    await restartPull(database);
+    return fetchNextPage(session, {count: true});
   }
+  return {
+    ...page,
+    changes: listChanges(page.records),
+    isFirstPage: stagedCursor === null,
+    isFullPull: since === 0 || stagedPurgeCursor !== null,
+  };
 }
 
-/** Fetches and applies every change after the saved cursor. Resolves to the new cursor. */
+/**
+ * Fetches and applies every change after the saved cursor, and resolves to the new cursor. A
+ * merge can span pages, so a pull that needs several transactions is staged in full first.
+ */
 export async function pullChanges(session, onProgress) {
-  await stagePages(session, onProgress);
-  await applyStagedPages(session, onProgress);
-  return commitStagedCursor(session.database);
+  let page = await fetchNextPage(session, {count: true});
+  const fitsOneTransaction =
+    page.isFirstPage &&
+    !page.isFullPull &&
+    !page.hasMore &&
+    page.changes.length <= APPLY_BATCH_SIZE;
+  if (fitsOneTransaction) {
+    await applyChanges(session, page.changes, page.nextCursor);
+    return page.nextCursor;
+  }
+
+  let progress;
+  await stagePage(session.database, page);
+  while (page.hasMore) {
+    if (page.totalCount !== undefined) {
+      progress = {
+        phase: 'pull',
+        completedCount: 0,
+        totalCount: page.totalCount,
+      };
+    }
+    progress.completedCount += page.changes.length;
+    onProgress({...progress});
+    page = await fetchNextPage(session, {count: false});
+    await stagePage(session.database, page);
+  }
+  await applyStagedChanges(session, page.nextCursor, onProgress);
+  return page.nextCursor;
 }

@@ -55,7 +55,11 @@ async function pushBatch(session, records, cycleId) {
     response,
     cycleId,
   });
-  return cursor === response.latestCursor ? cursor : null;
+  if (cursor === response.latestCursor) {
+    return cursor;
+  }
+  await session.verifyCursor(cursor, response.previousCursor);
+  return null;
 }
 
 /**

@@ -4,7 +4,7 @@ import {SYNC_TABLES} from '../../../common/sync_schemas';
 import {DAY_MS, HOUR_MS} from '../../../common/time';
 import {purgeTombstones} from '../../../src/database/purge';
 import {countImagesToTransfer} from '../../../src/database/sync_images';
-import {getSyncedColumns} from '../../../src/database/sync_outbox';
+import {getSyncedColumns} from '../../../src/database/sync_tables';
 import {createId} from '../../../src/utils/ids';
 import {buildImageBytes} from '../../support/sync_device';
 import {

@@ -141,10 +141,15 @@ test('a purged entry stays if an image is attached to it during the pull', async
   expect((await phone.readEntries(noteId))[0].images).toHaveLength(1);
 });
 
-test.each([true, false])(
-  'a device uploads what a restored server lacks (renewEpoch: %s)',
-  async renewEpoch => {
-    const {account, phone, openDevice, entries, noteId} =
+test.each([
+  [true, false],
+  [true, true],
+  [false, false],
+  [false, true],
+])(
+  'a device uploads what a restored server lacks (renewEpoch: %s, hasPendingEdit: %s)',
+  async (renewEpoch, hasPendingEdit) => {
+    const {account, clock, phone, openDevice, entries, noteId} =
       await createSyncFixture();
     const backup = account.createBackup();
     await phone.updateRecord('entries', entries[0].id, {
@@ -153,6 +158,10 @@ test.each([true, false])(
     const image = await phone.attachImage(entries[1]);
     await phone.syncAll();
     account.restoreBackup(backup, {renewEpoch});
+    clock.now += DAY_MS;
+    if (hasPendingEdit) {
+      await phone.updateRecord('entries', entries[1].id, {text: 'pending'});
+    }
 
     await phone.syncAll();
 
