@@ -16,6 +16,8 @@ import {readTextFiles} from './read_text_files';
 import {readStoredRows} from './stored_rows';
 
 const DAYS_PER_QUERY = 20;
+// Leaves room for sort keys above an entry that is dated before 1970.
+const MIN_SORT_TIME = DAY_MS;
 // A text file does not say when a line was edited, so any other version of it counts as newer.
 const UNKNOWN_UPDATE_TIME = 0;
 
@@ -96,7 +98,7 @@ function positionRun(entries, previous, next) {
       ? createSortKeys(lowerKey, next.sortKey, entries.length)
       : entries.map(
           ({createdAt}) =>
-            (lowerKey = createAppendedSortKey(lowerKey, createdAt)),
+            (lowerKey = createAppendedSortKey(lowerKey, Math.max(createdAt, MIN_SORT_TIME))),
         );
   entries.forEach((entry, index) =>
     Object.assign(entry, {noteId, sortKey: sortKeys[index]}),

@@ -1,4 +1,5 @@
 import {sumBy} from 'es-toolkit/math/sumBy';
+import {generateKeyBetween} from 'fractional-indexing';
 import * as z from 'zod';
 import {MAX_IMAGE_BYTES} from '../../../common/limits';
 import {RECORD_SCHEMAS} from '../../../common/sync_schemas';
@@ -18,6 +19,15 @@ import {readZipDirectory, readZipMember} from '../backup/zip_reader';
 
 const RECORD_FIELDS = {id: true, createdAt: true, updatedAt: true};
 
+/** The editor cannot insert an entry beside a key that `fractional-indexing` rejects. */
+function isValidSortKey(sortKey) {
+  try {
+    return Boolean(generateKeyBetween(null, sortKey));
+  } catch {
+    return false;
+  }
+}
+
 const imageSchema = RECORD_SCHEMAS.images.pick({
   ...RECORD_FIELDS,
   width: true,
@@ -26,8 +36,7 @@ const imageSchema = RECORD_SCHEMAS.images.pick({
 const entrySchema = RECORD_SCHEMAS.entries
   .pick({...RECORD_FIELDS, text: true, tzOffsetMin: true})
   .extend({
-    // The editor can only insert between keys of the form that it creates.
-    sortKey: RECORD_SCHEMAS.entries.shape.sortKey.regex(/^h.{8}(.*[^0])?$/),
+    sortKey: RECORD_SCHEMAS.entries.shape.sortKey.refine(isValidSortKey),
     images: z.array(imageSchema).default([]),
   });
 // Entries are validated one at a time, between which other work can run.
