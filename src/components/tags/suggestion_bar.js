@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
 import {AppText} from '../app_text';
 import {Touchable} from '../controls/touchable';
@@ -12,6 +13,20 @@ export const LIST_PROPS = {
   onMouseDown: event => event.preventDefault(),
 };
 
+const BarItem = memo(({tag, onAccept}) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      testID="tag-suggestion"
+      onPress={() => onAccept(tag)}
+      style={styles.suggestion}>
+      <View style={styles.chip}>
+        <AppText color="chipText">#{tag}</AppText>
+      </View>
+    </Touchable>
+  );
+});
+
 /** A row of `tags` above the on-screen keyboard. */
 export function SuggestionBar({tags, onAccept}) {
   const styles = useStyles();
@@ -23,15 +38,7 @@ export function SuggestionBar({tags, onAccept}) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}>
         {tags.map(tag => (
-          <Touchable
-            key={tag}
-            testID="tag-suggestion"
-            onPress={() => onAccept(tag)}
-            style={styles.suggestion}>
-            <View style={styles.chip}>
-              <AppText color="chipText">#{tag}</AppText>
-            </View>
-          </Touchable>
+          <BarItem key={tag} tag={tag} onAccept={onAccept} />
         ))}
       </ScrollView>
     </View>

@@ -1,5 +1,5 @@
 import {clamp} from 'es-toolkit';
-import {useLayoutEffect, useRef} from 'react';
+import {memo, useEffectEvent, useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../app_text';
 import {Touchable} from '../controls/touchable';
@@ -49,11 +49,40 @@ function positionMenu(menu, offset) {
   }
 }
 
+const MenuItem = memo(({tag, isSelected, onAccept}) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`#${tag}`}
+      aria-current={isSelected}
+      radius={8}
+      tabIndex={-1}
+      onPress={() => onAccept(tag)}
+      style={[styles.item, isSelected && styles.selectedItem]}>
+      <AppText
+        testID="tag-suggestion"
+        color={isSelected ? 'chipText' : 'text'}
+        numberOfLines={1}>
+        #{tag}
+      </AppText>
+      {isSelected && (
+        <AppText variant="caption" color="chipText" style={styles.hint}>
+          Tab
+        </AppText>
+      )}
+    </Touchable>
+  );
+});
+
 function SuggestionMenu({tags, selectedTag, query, onSelect, onAccept}) {
   const styles = useStyles();
   const menuRef = useRef(null);
 
-  const moveSelection = event => {
+  const updatePosition = useEffectEvent(() =>
+    positionMenu(menuRef.current, query.start),
+  );
+
+  const moveSelection = useEffectEvent(event => {
     const step = KEY_STEPS[event.key];
     const hasModifier =
       event.shiftKey || event.altKey || event.ctrlKey || event.metaKey;
@@ -62,41 +91,28 @@ function SuggestionMenu({tags, selectedTag, query, onSelect, onAccept}) {
       event.stopPropagation();
       onSelect(tags.at((tags.indexOf(selectedTag) + step) % tags.length));
     }
-  };
+  });
+
+  useLayoutEffect(() => updatePosition(), [query, tags.length]);
 
   useLayoutEffect(() => {
-    const updatePosition = () => positionMenu(menuRef.current, query.start);
-    updatePosition();
     const controller = new AbortController();
     const options = {capture: true, signal: controller.signal};
     window.addEventListener('scroll', updatePosition, options);
     window.addEventListener('resize', updatePosition, options);
     window.addEventListener('keydown', moveSelection, options);
     return () => controller.abort();
-  });
+  }, []);
 
   return (
     <View ref={menuRef} style={styles.menu} {...LIST_PROPS}>
       {tags.map(tag => (
-        <Touchable
+        <MenuItem
           key={tag}
-          aria-label={`#${tag}`}
-          radius={8}
-          tabIndex={-1}
-          onPress={() => onAccept(tag)}
-          style={[styles.item, tag === selectedTag && styles.selectedItem]}>
-          <AppText
-            testID="tag-suggestion"
-            color={tag === selectedTag ? 'chipText' : 'text'}
-            numberOfLines={1}>
-            #{tag}
-          </AppText>
-          {tag === selectedTag && (
-            <AppText variant="caption" color="chipText" style={styles.hint}>
-              Tab
-            </AppText>
-          )}
-        </Touchable>
+          tag={tag}
+          isSelected={tag === selectedTag}
+          onAccept={onAccept}
+        />
       ))}
     </View>
   );

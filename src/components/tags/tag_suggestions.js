@@ -1,4 +1,11 @@
-import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import {readRecentTags} from '../../database/tag_suggestions';
 import {useStore} from '../store_context';
 import {SuggestionList} from './suggestion_list';
@@ -8,7 +15,8 @@ const MAX_SUGGESTION_COUNT = 6;
 /**
  * Offers existing tags for `query`, a result of `findTagQuery` in the entry `entryId`, whose own
  * tags are left out because autosave stores them while they are incomplete. `ref.acceptFirst()`
- * accepts the first suggestion, or the one chosen with arrow keys, and returns false if there is none.
+ * accepts the first suggestion, or the one chosen with arrow keys, and returns false if there is
+ * none.
  */
 export function TagSuggestions({query, entryId, onAccept, ref}) {
   const {repository} = useStore();
@@ -35,6 +43,13 @@ export function TagSuggestions({query, entryId, onAccept, ref}) {
     };
   }, [repository, prefix, entryId]);
 
+  // A stable function, so that a keystroke does not render the unchanged suggestions.
+  const onAcceptRef = useRef(null);
+  useLayoutEffect(() => {
+    onAcceptRef.current = onAccept;
+  });
+  const acceptTag = useCallback(tag => onAcceptRef.current(tag), []);
+
   const acceptFirst = () => {
     // A Tab that precedes the read takes effect after it, unless `prefix` changes first.
     const isDeferred = !isLoaded && tags.length === 0;
@@ -60,7 +75,7 @@ export function TagSuggestions({query, entryId, onAccept, ref}) {
         selectedTag={selectedTag}
         query={query}
         onSelect={tag => setChoice({prefix, tag})}
-        onAccept={onAccept}
+        onAccept={acceptTag}
       />
     )
   );
