@@ -1,3 +1,5 @@
+const WORKER_URL = '/image_worker.js';
+
 /** Opens the file chooser and resolves to the result of `importSources(files)`. */
 export async function withPickedImages(importSources) {
   const input = Object.assign(document.createElement('input'), {
@@ -17,32 +19,20 @@ export async function withPickedImages(importSources) {
   return importSources([...input.files]);
 }
 
-/**
- * Decodes the `Blob` `source` with its EXIF orientation applied. `encodeJpeg` draws it on a white
- * canvas, which carries no metadata.
- */
+/** Opens the `Blob` `source` in a worker, for one `encodeJpeg` call at a time. */
 export async function openImage(source) {
-  const bitmap = await createImageBitmap(source);
+  const worker = new Worker(WORKER_URL);
   return {
-    async encodeJpeg({maxSidePx, quality}) {
-      const scale = Math.min(
-        1,
-        maxSidePx / Math.max(bitmap.width, bitmap.height),
-      );
-      const width = Math.max(1, Math.round(bitmap.width * scale));
-      const height = Math.max(1, Math.round(bitmap.height * scale));
-      const canvas = new OffscreenCanvas(width, height);
-      const context = canvas.getContext('2d');
-      context.fillStyle = 'white';
-      context.fillRect(0, 0, width, height);
-      context.imageSmoothingQuality = 'high';
-      context.drawImage(bitmap, 0, 0, width, height);
-      const blob = await canvas.convertToBlob({
-        type: 'image/jpeg',
-        quality: quality / 100,
-      });
-      return {bytes: new Uint8Array(await blob.arrayBuffer()), width, height};
-    },
-    close: () => bitmap.close(),
+    encodeJpeg: options =>
+      new Promise((resolve, reject) => {
+        worker.onmessage = ({data: {jpeg, errorName}}) =>
+          jpeg
+            ? resolve(jpeg)
+            : reject(new Error(`encodeJpeg failed with ${errorName}`));
+        worker.onerror = () =>
+          reject(new Error(`${WORKER_URL} failed to load`));
+        worker.postMessage({source, ...options});
+      }),
+    close: () => worker.terminate(),
   };
 }
