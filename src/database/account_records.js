@@ -61,3 +61,7 @@ export function deleteRecords(database, ids) {
     })),
   );
 }
+
+export function deleteShareLinks(database) {
+  return database.executeBatch([{sql: 'DELETE FROM share_links'}]);
+}

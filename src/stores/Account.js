@@ -1,7 +1,6 @@
 import {noop} from 'es-toolkit/function/noop';
 import {ApiClient} from '../api/ApiClient';
-import {readLastNoteRowId} from '../database/account_records';
-import {replaceShareLinks} from '../database/share_links';
+import {deleteShareLinks, readLastNoteRowId} from '../database/account_records';
 import {resetSyncState} from '../database/sync_state';
 import {
   applyAccountDeletion,
@@ -15,7 +14,7 @@ import {runWithRepository} from './account/user_databases';
 
 async function resetDatabase({database}) {
   await resetSyncState(database);
-  await replaceShareLinks(database, []);
+  await deleteShareLinks(database);
 }
 
 /** Sign-in, sign-out and account deletion. Its actions reject with the errors of `ApiClient`. */

@@ -146,3 +146,12 @@ test('opens the Terms and Privacy pages from the keyboard', async ({
     ).toContainText(name);
   }
 });
+
+test('Pro ends at its expiry time while the app stays open', async ({page}) => {
+  await openApp(page, '/settings');
+  await signIn(page, createEmail());
+  await getRadio(page, 'Paper').click();
+  await expect(getRadio(page, 'Paper')).toBeChecked();
+  await page.evaluate(() => globalThis.minuted.billing.lapseSubscription(2000));
+  await expect(getRadio(page, 'Light')).toBeChecked();
+});
