@@ -40,24 +40,41 @@ test('a chip is drawn behind its characters, on every line that it spans', () =>
   expect(screen.getByTestId('entry-text').findAllByType('View')).toEqual([]);
 });
 
+test('no chip is drawn for a tag that an ellipsis can hide', () => {
+  render(<EntryText text="#bug and much more #todo" numberOfLines={2} />);
+  layOutText(['#bug and ', 'much more #todo']);
+  expect(readChipFrames()).toEqual([
+    {left: -1.75, top: 2, width: 44, height: 22},
+  ]);
+});
+
 test('a chip grows with the font scale', () => {
   render(<EntryText text="fix #bug" />);
   layOutText(['fix #bug'], 2);
-  expect(readChipFrames()).toEqual([{left: 76.5, top: 4, width: 87, height: 44}]);
+  expect(readChipFrames()).toEqual([
+    {left: 76.5, top: 4, width: 87, height: 44},
+  ]);
 });
 
 test('a right-to-left entry and its chips start at the right edge', () => {
   render(<EntryText text="12 שלום #bug עולם" />);
   layOutText(['12 שלום #bug עולם']);
-  expect(screen.getByTestId('entry-text')).toHaveStyle({writingDirection: 'rtl', textAlign: 'right'});
-  expect(readChipFrames()).toEqual([{right: 78.25, top: 2, width: 44, height: 22}]);
+  expect(screen.getByTestId('entry-text')).toHaveStyle({
+    writingDirection: 'rtl',
+    textAlign: 'right',
+  });
+  expect(readChipFrames()).toEqual([
+    {right: 78.25, top: 2, width: 44, height: 22},
+  ]);
 });
 
 test('a tag inside a run of the opposite direction paints its own background', () => {
   render(<EntryText text="said שלום #עולם today" />);
   layOutText(['said שלום #עולם today']);
   expect(readChipFrames()).toEqual([]);
-  expect(screen.getByTestId('tag-chip')).toHaveStyle({backgroundColor: THEMES.light.chipBackground});
+  expect(screen.getByTestId('tag-chip')).toHaveStyle({
+    backgroundColor: THEMES.light.chipBackground,
+  });
 });
 
 test('chips stay while the active text is laid out again, and go when a row is recycled', () => {

@@ -25,7 +25,7 @@ export function EntryText({
 }) {
   const styles = useTextStyles();
   const [lines, setLines] = useState(null);
-  const {allowFontScaling, onLongPress} = textProps;
+  const {allowFontScaling, numberOfLines, onLongPress} = textProps;
   const ranges = markReorderedRanges(text, findStyledRanges(text, isActive));
   // `lines` lag one layout behind `text`. That suits typing, but not a recycled row.
   const hasChips =
@@ -35,7 +35,10 @@ export function EntryText({
 
   const storeLines = event => {
     onTextLayout?.(event);
-    const measuredLines = event.nativeEvent.lines;
+    // A line with an ellipsis also reports the text that is cut off.
+    const measuredLines = event.nativeEvent.lines.filter(
+      (_, index) => index + 1 !== numberOfLines,
+    );
     setLines(joinLines(measuredLines).includes('#') ? measuredLines : null);
   };
 
