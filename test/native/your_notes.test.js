@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {mockPickFiles} from 'expo-document-picker';
 import {File} from 'expo-file-system';
 import {mockShareSheet} from 'react-native-share';
@@ -33,7 +33,10 @@ test('shares a backup that brings back a note deleted for good', async () => {
   ]);
 
   await pressButton('Back');
-  await act(() => store.noteList.deleteNote(entries[0].noteId));
+  await pressButton('Back');
+  fireEvent(await screen.findByText('Standup'), 'swipeableOpenStartDrag');
+  await pressButton('Delete');
+  await pressButton('Settings');
   await pressButton(/Recently deleted/);
   await pressButton(/Note with 2 entries and 1 image/);
   await pressButton('Delete for good');

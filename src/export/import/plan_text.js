@@ -98,7 +98,10 @@ function positionRun(entries, previous, next) {
       ? createSortKeys(lowerKey, next.sortKey, entries.length)
       : entries.map(
           ({createdAt}) =>
-            (lowerKey = createAppendedSortKey(lowerKey, Math.max(createdAt, MIN_SORT_TIME))),
+            (lowerKey = createAppendedSortKey(
+              lowerKey,
+              Math.max(createdAt, MIN_SORT_TIME),
+            )),
         );
   entries.forEach((entry, index) =>
     Object.assign(entry, {noteId, sortKey: sortKeys[index]}),
