@@ -36,6 +36,7 @@ export class Viewport {
   #editor;
   #isFollowingCaret;
   #previousHeight = 0;
+  #revealedRow = null;
 
   constructor(editor) {
     this.#editor = editor;
@@ -62,8 +63,15 @@ export class Viewport {
   }
 
   handleEditorEvent(type) {
+    // A short row that was revealed whole stays in view until it or the list changes size.
+    const isInView =
+      type === 'edit' &&
+      this.#isFollowingCaret &&
+      this.#revealedRow === this.#editor.activeRow;
     this.#isFollowingCaret = type !== 'external';
-    this.scheduleUpdate();
+    if (!isInView) {
+      this.scheduleUpdate();
+    }
   }
 
   scheduleUpdate() {
@@ -104,8 +112,10 @@ export class Viewport {
       top: this.getTextTop(activeRow),
       height: this.#getActiveText()?.getHeight() || this.inputFrame.height,
     };
+    this.#revealedRow = null;
     if (editedRow && this.#isFollowingCaret) {
       this.scrollTo(this.#findCaretOffset());
+      this.#revealedRow = this.#isShort(editedRow) ? editedRow : null;
     }
   }
 
@@ -150,8 +160,16 @@ export class Viewport {
   }
 
   revealRow(row) {
-    const {y, height} = this.list.getLayout(this.#editor.window.getIndex(row));
+    const {y, height} = this.#getLayout(row);
     this.scrollTo(this.#findOffsetShowing(y, y + height));
+  }
+
+  #getLayout(row) {
+    return this.list.getLayout(this.#editor.window.getIndex(row));
+  }
+
+  #isShort(row) {
+    return this.#getLayout(row).height < this.height / 2;
   }
 
   #getActiveText() {
@@ -171,11 +189,11 @@ export class Viewport {
   }
 
   #findCaretOffset() {
-    const {activeRow, caret, window} = this.#editor;
+    const {activeRow, caret} = this.#editor;
     const {top} = this.inputFrame;
-    const {y, height} = this.list.getLayout(window.getIndex(activeRow));
+    const {y, height} = this.#getLayout(activeRow);
     const rowOffset = this.#findOffsetShowing(top, y + height);
-    if (rowOffset === this.scrollOffset || height < this.height / 2) {
+    if (rowOffset === this.scrollOffset || this.#isShort(activeRow)) {
       return rowOffset;
     }
     // The input scrolls to the moving end of a text selection by itself.

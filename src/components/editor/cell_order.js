@@ -4,8 +4,8 @@ const getTop = cell => parseFloat(cell.style.top);
  * Sorts the DOM cells in `scrollElement` from top to bottom. FlashList recycles cells in place,
  * but screen readers and the Tab key follow the DOM order. Phones order views by position.
  */
-export function sortCells(scrollElement) {
-  const container = scrollElement.querySelector('[data-testid="entry-row"]')
+export function sortCells(scrollElement, rowTestId = 'entry-row') {
+  const container = scrollElement.querySelector(`[data-testid="${rowTestId}"]`)
     ?.parentElement.parentElement;
   const cells = [...(container?.children ?? [])];
   const runs = [];

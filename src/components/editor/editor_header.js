@@ -16,23 +16,22 @@ import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
 import {BackButton} from '../header/back_button';
 import {ScreenHeader} from '../header/screen_header';
-import {hasMousePointer, useIsTwoPane} from '../theme/metrics';
+import {useIsTwoPane} from '../theme/metrics';
 import {useEditorContext} from './editor_context';
 
+// A browser then leaves the focus in the text input, and returns it there after a dialog.
+const keepInputFocus = event => event.preventDefault();
+
 function Toolbar() {
-  const {editor, inputRef} = useEditorContext();
+  const {editor} = useEditorContext();
   const {store, noteId} = editor;
   const navigation = useNavigation();
   const {key} = useRoute();
   const isAboveList = useNavigationState(({routes}) => routes[1]?.key === key);
   const isBesideList = useIsTwoPane() && isAboveList;
 
-  const attachPickedImages = () => {
+  const attachPickedImages = () =>
     attachImages(editor, options => pickImages(store, options));
-    if (hasMousePointer()) {
-      inputRef.current.focus();
-    }
-  };
 
   return (
     <ScreenHeader
@@ -42,6 +41,7 @@ function Toolbar() {
           <IconButton
             icon={ImagePlus}
             label="Attach image"
+            onMouseDown={keepInputFocus}
             onPress={attachPickedImages}
           />
           <IconButton
@@ -52,6 +52,7 @@ function Toolbar() {
           <IconButton
             icon={Share}
             label="Export"
+            onMouseDown={keepInputFocus}
             onPress={() => store.exporter.openSheet({noteId})}
           />
         </>

@@ -54,6 +54,8 @@ export const EntryInput = memo(({label, isEditable}) => {
 const useStyles = createStylesHook(theme => ({
   input: {
     ...theme.typography.entry,
+    display: 'block',
+    contain: 'strict',
     width: '100%',
     height: '100%',
     margin: 0,

@@ -1,16 +1,22 @@
 import {reaction} from 'mobx';
 import {diffText} from '../../stores/editor/text_diff';
+import {hasMousePointer} from '../theme/metrics';
 import {createKeyHandler, mergeAtEdge} from './key_commands';
 
 const NAVIGATION_KEY_PATTERN = /^(Arrow|Page|Home$|End$)/;
 const EDITING_KEY_PATTERN = /^(\S|Backspace|Delete)$/u;
 
+const isTypingKey = event =>
+  event.key?.length === 1 && !event.ctrlKey && !event.metaKey;
+
+const isDialogOpen = () =>
+  document.querySelector('[aria-modal="true"]') !== null;
+
+const stopPropagation = event => event.stopPropagation();
+
 /** Tells whether a key that was pressed outside the input is meant for the note. */
 function isKeyForNote(editor, {key, target, ctrlKey, metaKey}) {
-  if (
-    target.matches('input, textarea') ||
-    document.querySelector('[aria-modal="true"]')
-  ) {
+  if (target.matches('input, textarea') || isDialogOpen()) {
     return false;
   }
   if (NAVIGATION_KEY_PATTERN.test(key)) {
@@ -85,20 +91,30 @@ export function listenToInput(context, input) {
     return true;
   }
 
+  // React listens to every event of a keystroke twice at its root, for a fifth of the keystroke's
+  // CPU time. So these listeners capture on `window` and stop the events of plain typing there.
   const inputListeners = {
+    keypress: stopPropagation,
+    textInput: stopPropagation,
+    keyup: event => isTypingKey(event) && event.stopPropagation(),
     beforeinput(event) {
+      event.stopPropagation();
       trackCaret();
       if (event.cancelable && handleBeforeInput(event)) {
         event.preventDefault();
       }
     },
-    input() {
+    input(event) {
       const {value, selectionStart, selectionEnd} = input;
-      const {activeRow} = editor;
-      editor.replaceText({
-        ...diffText(activeRow.entry.text, value, selectionEnd),
+      const change = diffText(editor.activeRow.entry.text, value, selectionEnd);
+      event.stopPropagation();
+      editor.replaceText(change, {
         selection: {start: selectionStart, end: selectionEnd},
       });
+    },
+    selectionchange(event) {
+      event.stopPropagation();
+      trackCaret();
     },
     // The textarea would lay out the whole of a paste that is then split or refused.
     paste(event) {
@@ -106,7 +122,7 @@ export function listenToInput(context, input) {
       event.preventDefault();
       if (text !== '') {
         trackCaret();
-        editor.replaceText({...editor.caret, text, isPaste: true});
+        editor.replaceText({...editor.caret, text}, {isPaste: true});
       }
     },
     focus() {
@@ -114,35 +130,54 @@ export function listenToInput(context, input) {
         editor.showCaret();
       }
     },
-    blur: () => context.suggestionsRef.current?.dismiss(),
+    blur() {
+      trackCaret();
+      context.suggestionsRef.current?.dismiss();
+    },
   };
 
-  const documentListeners = {
-    keydown(event) {
-      if (event.target !== input) {
-        if (!isKeyForNote(editor, event)) {
-          return;
-        }
-        input.focus({preventScroll: true});
+  function handleKeyDown(event) {
+    if (event.target !== input) {
+      if (!isKeyForNote(editor, event)) {
+        return;
       }
-      trackCaret();
-      if (handleKey(event)) {
-        event.preventDefault();
-      }
-    },
-    selectionchange() {
-      if (document.activeElement === input) {
-        trackCaret();
-      }
-    },
-  };
+      context.inputRef.current.focus();
+    }
+    if (isTypingKey(event)) {
+      event.stopPropagation();
+      return;
+    }
+    trackCaret();
+    if (handleKey(event)) {
+      event.preventDefault();
+    }
+  }
+
+  // A button that disappears when clicked, such as Undo, leaves the focus nowhere.
+  function restoreFocus() {
+    if (
+      document.activeElement === document.body &&
+      editor.hasCaret &&
+      hasMousePointer() &&
+      !isDialogOpen()
+    ) {
+      context.inputRef.current?.focus();
+    }
+  }
 
   const controller = new AbortController();
-  for (const [type, listener] of Object.entries(inputListeners)) {
-    input.addEventListener(type, listener, controller);
+  const options = {capture: true, signal: controller.signal};
+  const {paste, ...capturingListeners} = inputListeners;
+  for (const [type, listener] of Object.entries(capturingListeners)) {
+    window.addEventListener(
+      type,
+      event => event.target === input && listener(event),
+      options,
+    );
   }
-  for (const [type, listener] of Object.entries(documentListeners)) {
-    document.addEventListener(type, listener, controller);
-  }
+  // A paste of images is consumed on `window` before it gets here.
+  input.addEventListener('paste', paste, options);
+  window.addEventListener('keydown', handleKeyDown, options);
+  window.addEventListener('click', () => setTimeout(restoreFocus), options);
   return () => controller.abort();
 }

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {isEmpty} from '../../stores/editor/entry_values';
 import {AppText} from '../app_text';
 import {useGutterWidth} from '../entry/entry_time';
@@ -47,7 +47,13 @@ export const InputOverlay = observer(() => {
 });
 
 const styles = StyleSheet.create({
-  overlay: {position: 'absolute', end: PAGE_MARGIN, overflow: 'hidden'},
+  overlay: {
+    position: 'absolute',
+    end: PAGE_MARGIN,
+    overflow: 'hidden',
+    // A textarea that is no flex item is laid out without its ancestors.
+    ...(Platform.OS === 'web' && {display: 'block'}),
+  },
   hidden: {opacity: 0, pointerEvents: 'none'},
   placeholder: {position: 'absolute', start: 2, pointerEvents: 'none'},
 });

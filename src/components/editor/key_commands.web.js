@@ -31,7 +31,8 @@ export function createKeyHandler({editor, viewport, suggestionsRef}, input) {
   const {window, selection} = editor;
   // The column that vertical moves aim for, while the caret stays where the last one left it.
   let goal = null;
-  let isCaretUpstream = false;
+  // The text in which End was pressed last; its caret is drawn before a line wrap, not after it.
+  let upstreamText = null;
 
   const getFocusOffset = () =>
     input.selectionDirection === 'backward'
@@ -39,7 +40,12 @@ export function createKeyHandler({editor, viewport, suggestionsRef}, input) {
       : input.selectionEnd;
 
   const measureInputCaret = () =>
-    measureCaret(input, input.value, getFocusOffset(), isCaretUpstream);
+    measureCaret(
+      input,
+      input.value,
+      getFocusOffset(),
+      input.value === upstreamText,
+    );
 
   function moveToLine(row, y, caretX) {
     const x = goal?.caret === editor.caret ? goal.x : caretX;
@@ -175,8 +181,9 @@ export function createKeyHandler({editor, viewport, suggestionsRef}, input) {
       return true;
     }
     const isHandled = !selection.isActive && handleCaretKey(event);
-    isCaretUpstream =
+    const isLineEndKey =
       event.key === 'End' || (event.metaKey && event.key === 'ArrowRight');
+    upstreamText = isLineEndKey ? input.value : null;
     return isHandled;
   };
 }

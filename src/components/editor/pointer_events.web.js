@@ -133,11 +133,11 @@ export function listenToPointer({editor, viewport, drag, inputRef}, area) {
     const event = isTouch ? pointerDownEvent : mouseEvent;
     const target = isTouch ? getExactTarget(event) : event.target;
     const isOnControl = !selection.isActive && target.closest(CONTROL_SELECTOR);
-    if (target === input || isOnControl || !isOnPage(event)) {
+    if (target === input || !isOnPage(event)) {
       return;
     }
     mouseEvent.preventDefault();
-    if (isClickSuppressed) {
+    if (isOnControl || isClickSuppressed) {
       return;
     }
     isClickSuppressed = true;

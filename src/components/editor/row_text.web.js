@@ -1,6 +1,7 @@
 import {useLayoutState} from '@shopify/flash-list';
 import {reaction} from 'mobx';
 import {useLayoutEffect, useMemo, useReducer, useRef} from 'react';
+import {StyleSheet} from 'react-native';
 import {EntryText} from '../entry/entry_text';
 import {findStyledRanges, splitByRanges} from '../entry/text_segments';
 import {measureCaret} from './text_geometry';
@@ -44,21 +45,30 @@ export function RowText({row, isActive, onPressTag}) {
   });
 
   useLayoutEffect(() => {
+    const element = elementRef.current;
+    const boundary = element.parentElement;
     if (!isActive) {
-      state.row = null;
+      if (state.row) {
+        boundary.style.cssText = '';
+        state.row = null;
+      }
       return reaction(
         () => row.text,
         () => forceRender(),
       );
     }
-    const element = elementRef.current;
     const measureHeight = () => {
       const height = element.offsetHeight;
-      if (state.row === row && state.height !== height) {
-        setLayoutState(null);
+      if (state.row !== row || state.height !== height) {
+        boundary.style.cssText = `contain: size layout; height: ${height}px`;
+        if (state.row === row) {
+          setLayoutState(null);
+        }
+        Object.assign(state, {row, height});
       }
-      Object.assign(state, {row, height});
+      return height;
     };
+    state.measureHeight = measureHeight;
     const renderedParts = describeParts(splitText(row.entry.text, true));
     measureHeight();
     return reaction(
@@ -81,20 +91,27 @@ export function RowText({row, isActive, onPressTag}) {
       () =>
         isActive && {
           row,
-          getHeight: () => elementRef.current.offsetHeight,
+          getHeight: () => state.measureHeight(),
           getLineTop: offset =>
             measureCaret(elementRef.current, row.entry.text, offset).y,
         },
-      [row, isActive],
+      [row, isActive, state],
     ),
   );
 
   return (
-    <EntryText
-      ref={elementRef}
-      text={text}
-      isActive={isActive}
-      onPressTag={onPressTag}
-    />
+    <div>
+      <div>
+        <EntryText
+          style={styles.text}
+          ref={elementRef}
+          text={text}
+          isActive={isActive}
+          onPressTag={onPressTag}
+        />
+      </div>
+    </div>
   );
 }
+
+const styles = StyleSheet.create({text: {display: 'block'}});

@@ -44,8 +44,7 @@ export function TagCompletion() {
   const acceptTag = tag => {
     const oldText = editor.activeRow.entry.text;
     const {text, caret} = completeTag(oldText, query, tag);
-    editor.replaceText({
-      ...diffText(oldText, text, caret),
+    editor.replaceText(diffText(oldText, text, caret), {
       selection: {start: caret, end: caret},
       isPaste: true,
     });

@@ -1,4 +1,10 @@
-import {action, computed, makeObservable, observableRef} from 'mobx';
+import {
+  action,
+  computed,
+  makeObservable,
+  observableRef,
+  runInAction,
+} from 'mobx';
 import {formatEntriesAsText} from '../../../common/note_text';
 import {formatEntryCount} from '../../../common/plural';
 import {buildDeletion} from './edit_builders';
@@ -24,7 +30,6 @@ export class EntrySelection {
     makeObservable(this, {
       entryIds: observableRef,
       isActive: computed,
-      clear: action,
       deselectEntries: action,
       selectRange: action,
       toggleRow: action,
@@ -42,9 +47,11 @@ export class EntrySelection {
   }
 
   clear() {
-    this.entryIds = NO_IDS;
     this.isToggling = false;
     this.pendingLoad = null;
+    if (this.entryIds !== NO_IDS) {
+      runInAction(() => (this.entryIds = NO_IDS));
+    }
   }
 
   toggleRow(row) {

@@ -240,7 +240,7 @@ export class InputBuffer {
     rows.forEach((row, index) => {
       if (row) {
         const revision = diffText(oldLines[index], newLines[index], 0);
-        this.#editor.replaceText(revision, row);
+        this.#editor.replaceText(revision, {row});
       }
     });
     const rest = diffText(

@@ -1,3 +1,4 @@
+import {once} from 'es-toolkit';
 import {action, makeObservable, observableRef} from 'mobx';
 import {createEmitter} from '../../utils/emitter';
 import {createSortKeys} from '../../utils/sort_keys';
@@ -114,9 +115,9 @@ export class NoteEditor {
    * Replaces `start` to `end` of `row` with `text`, which may hold line breaks. `selection` is
    * where the input has put its caret, if not after `text`. `isPaste` makes it its own undo step.
    */
-  replaceText({selection, isPaste, ...replacement}, row = this.activeRow) {
-    const now = this.store.clock.getTimestamp();
-    const edit = buildReplacement(this.window, row, replacement, now);
+  replaceText(replacement, {row = this.activeRow, selection, isPaste} = {}) {
+    const getNow = once(() => this.store.clock.getTimestamp());
+    const edit = buildReplacement(this.window, row, replacement, getNow);
     const typingKind = replacement.text === '' ? 'deletion' : 'insertion';
     if (typingKind === 'insertion') {
       this.undoToasts.dismissStepToast();

@@ -8,6 +8,13 @@ import {hasSameColumns, isBlank} from './entry_values';
 const isStoredLive = entry =>
   entry !== undefined && entry.deletedAt === null && !isBlank(entry);
 
+/** Recognizes a keystroke, which needs none of the comparisons of a general edit. */
+const isTextEdit = (before, after) =>
+  before.length === 1 &&
+  after.length === 1 &&
+  before[0].images === after[0].images &&
+  isStoredLive(after[0]);
+
 const indexById = records =>
   new Map(records.map(record => [record.id, record]));
 
@@ -15,6 +22,9 @@ const indexImages = entries => indexById(entries.flatMap(({images}) => images));
 
 /** Returns the `{entries, images}` to store when the entries `before` become those `after`. */
 export function buildChangeRecords(before, after, deletionReason) {
+  if (isTextEdit(before, after)) {
+    return {entries: after, images: []};
+  }
   const getTombstoneFields = once(() => createTombstoneFields(deletionReason));
   const oldEntries = indexById(before);
   const newEntries = indexById(after);

@@ -57,8 +57,8 @@ function splitIntoTexts(head, lines, tail) {
 }
 
 /** Returns the entry of `row` with `content`. The draft that ends the note gets its sort key. */
-export function reviseRow(window, row, content, now) {
-  const entry = reviseEntry(row.entry, content, now);
+export function reviseRow(window, row, content, getNow) {
+  const entry = reviseEntry(row.entry, content, getNow);
   if (!isEndDraft(entry) || isEmpty(entry)) {
     return entry;
   }
@@ -78,8 +78,8 @@ export function getDraftAt(window, index, noteId) {
 }
 
 /** Builds the edit for Enter at offset 0, after which `text` remains in the entry. */
-function buildLeadingBreak(window, row, text, now) {
-  const entry = reviseRow(window, row, {text}, now);
+function buildLeadingBreak(window, row, text, getNow) {
+  const entry = reviseRow(window, row, {text}, getNow);
   const caret = createCaret(entry, 0);
   if (isEmpty(entry)) {
     return entry === row.entry ? null : {entries: [entry], caret};
@@ -95,7 +95,7 @@ function buildLeadingBreak(window, row, text, now) {
 }
 
 /** Builds one entry per element of `texts`. That at `ownIndex` continues the entry of `row`. */
-function spreadEntry(window, row, texts, ownIndex, now) {
+function spreadEntry(window, row, texts, ownIndex, getNow) {
   const {noteId, sortKey} = row.entry;
   const rowIndex = window.getIndex(row);
   const sortKeys = isEndDraft(row.entry)
@@ -111,12 +111,25 @@ function spreadEntry(window, row, texts, ownIndex, now) {
       return next ?? createDraft(noteId);
     }
     const entry = index === ownIndex ? row.entry : createDraft(noteId);
-    return {...reviseEntry(entry, {text}, now), sortKey: sortKeys[index]};
+    return {...reviseEntry(entry, {text}, getNow), sortKey: sortKeys[index]};
   });
 }
 
 /** Builds the replacement of a range of `row` with `text`: typing, deletion, Enter or paste. */
-export function buildReplacement(window, row, {start, end, text}, now) {
+export function buildReplacement(window, row, {start, end, text}, getNow) {
+  if (start === end && text === '') {
+    return null;
+  }
+  const head = row.entry.text.slice(0, start);
+  const tail = row.entry.text.slice(end);
+  if (
+    head.length + text.length + tail.length <= MAX_ENTRY_LENGTH &&
+    !LINE_BREAK_PATTERN.test(text)
+  ) {
+    const entry = reviseRow(window, row, {text: head + text + tail}, getNow);
+    const caret = createCaret(entry, start + text.length);
+    return {entries: [entry], caret, isWithinEntry: true};
+  }
   if (exceedsPasteSize(text)) {
     return {refusal: PASTE_REFUSAL};
   }
@@ -124,25 +137,16 @@ export function buildReplacement(window, row, {start, end, text}, now) {
   if (lines.length - Number(lines.at(-1) === '') > MAX_PASTE_LINE_COUNT) {
     return {refusal: PASTE_REFUSAL};
   }
-  if (start === end && text === '') {
-    return null;
-  }
-  const head = row.entry.text.slice(0, start);
-  const tail = row.entry.text.slice(end);
   const {texts, caret} = splitIntoTexts(head, lines, tail);
   if (texts.length === 1 && lines.length > 1 && text.trim() === '') {
-    return buildLeadingBreak(window, row, tail, now);
+    return buildLeadingBreak(window, row, tail, getNow);
   }
   if (texts.length === 1) {
-    const entry = reviseRow(window, row, {text: texts[0]}, now);
-    return {
-      entries: [entry],
-      caret: createCaret(entry, caret.offset),
-      isWithinEntry: lines.length === 1,
-    };
+    const entry = reviseRow(window, row, {text: texts[0]}, getNow);
+    return {entries: [entry], caret: createCaret(entry, caret.offset)};
   }
   const ownIndex = head === '' && tail !== '' ? texts.length - 1 : 0;
-  const entries = spreadEntry(window, row, texts, ownIndex, now);
+  const entries = spreadEntry(window, row, texts, ownIndex, getNow);
   if (tail !== '') {
     Object.assign(entries.at(-1), getTimestamp(row.entry));
   }

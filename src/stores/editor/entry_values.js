@@ -35,15 +35,16 @@ export const getTimestamp = ({createdAt, tzOffsetMin}) => ({
   tzOffsetMin,
 });
 
-/** Returns `entry` with `content` (`text`, `images` or both), written at the timestamp `now`. */
-export function reviseEntry(entry, content, now) {
+/** Returns `entry` with `content` (`text`, `images` or both), written at the timestamp `getNow()`. */
+export function reviseEntry(entry, content, getNow) {
   const revised = {...entry, ...content, deletedAt: null};
   if (isEmpty(revised)) {
-    return isEmpty(entry) ? entry : {...revised, emptiedAt: now.createdAt};
+    return isEmpty(entry) ? entry : {...revised, emptiedAt: getNow().createdAt};
   }
   const keepsTime =
-    !isEmpty(entry) || now.createdAt - entry.emptiedAt < CORRECTION_TIMEOUT_MS;
-  return keepsTime ? revised : {...revised, ...now};
+    !isEmpty(entry) ||
+    getNow().createdAt - entry.emptiedAt < CORRECTION_TIMEOUT_MS;
+  return keepsTime ? revised : {...revised, ...getNow()};
 }
 
 export const createCaret = (entry, start, end = start) => ({

@@ -5,7 +5,7 @@ import {createDraft, reviseEntry} from './entry_values';
 
 function buildAttachment(editor, row, records) {
   const {window, noteId} = editor;
-  const now = editor.store.clock.getTimestamp();
+  const {getTimestamp} = editor.store.clock;
   const addRecords = ({id, images}) => ({
     images: [
       ...images,
@@ -13,11 +13,11 @@ function buildAttachment(editor, row, records) {
     ].sort(compareImages),
   });
   if (row.entry.images.length + records.length <= MAX_IMAGES_PER_ENTRY) {
-    return reviseRow(window, row, addRecords(row.entry), now);
+    return reviseRow(window, row, addRecords(row.entry), getTimestamp);
   }
   const [sortKey] = window.createSortKeysAt(window.getIndex(row) + 1, 1);
   const draft = createDraft(noteId, sortKey);
-  return reviseEntry(draft, addRecords(draft), now);
+  return reviseEntry(draft, addRecords(draft), getTimestamp);
 }
 
 /**
@@ -40,9 +40,9 @@ export async function attachImages(editor, loadRecords) {
 export function removeImage(editor, {id, entryId}) {
   const row = editor.window.getRow(entryId);
   const images = row.entry.images.filter(image => image.id !== id);
-  const now = editor.store.clock.getTimestamp();
+  const {getTimestamp} = editor.store.clock;
   const step = editor.applyEdit({
-    entries: [reviseRow(editor.window, row, {images}, now)],
+    entries: [reviseRow(editor.window, row, {images}, getTimestamp)],
     caret: editor.caret,
     deletionReason: 'user',
   });
