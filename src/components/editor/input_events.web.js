@@ -4,7 +4,9 @@ import {hasMousePointer} from '../theme/metrics';
 import {createKeyHandler, mergeAtEdge} from './key_commands';
 
 const NAVIGATION_KEY_PATTERN = /^(Arrow|Page|Home$|End$)/;
-const EDITING_KEY_PATTERN = /^(\S|Backspace|Delete)$/u;
+const CHARACTER_KEY_PATTERN = /^\S$/u;
+const SELECTION_KEYS = ['Escape', 'Backspace', 'Delete'];
+const EDITING_KEYS = ['Enter', ' ', 'Backspace', 'Delete'];
 
 const isTypingKey = event =>
   event.key?.length === 1 && !event.ctrlKey && !event.metaKey;
@@ -13,6 +15,7 @@ const isDialogOpen = () =>
   document.querySelector('[aria-modal="true"]') !== null;
 
 const stopPropagation = event => event.stopPropagation();
+const stopTypingKey = event => isTypingKey(event) && event.stopPropagation();
 
 /** Tells whether a key that was pressed outside the input is meant for the note. */
 function isKeyForNote(editor, {key, target, ctrlKey, metaKey}) {
@@ -25,13 +28,13 @@ function isKeyForNote(editor, {key, target, ctrlKey, metaKey}) {
   if (ctrlKey || metaKey) {
     return /^[acvxyz]$/i.test(key);
   }
-  if (editor.selection.isActive) {
-    return key === 'Escape' || EDITING_KEY_PATTERN.test(key);
+  if (editor.selection.isActive && SELECTION_KEYS.includes(key)) {
+    return true;
   }
   return (
     editor.hasCaret &&
-    (EDITING_KEY_PATTERN.test(key) ||
-      (target === document.body && (key === 'Enter' || key === ' ')))
+    (CHARACTER_KEY_PATTERN.test(key) ||
+      (target === document.body && EDITING_KEYS.includes(key)))
   );
 }
 
@@ -94,9 +97,10 @@ export function listenToInput(context, input) {
   // React listens to every event of a keystroke twice at its root, for a fifth of the keystroke's
   // CPU time. So these listeners capture on `window` and stop the events of plain typing there.
   const inputListeners = {
+    keydown: stopTypingKey,
     keypress: stopPropagation,
     textInput: stopPropagation,
-    keyup: event => isTypingKey(event) && event.stopPropagation(),
+    keyup: stopTypingKey,
     beforeinput(event) {
       event.stopPropagation();
       trackCaret();
@@ -143,10 +147,6 @@ export function listenToInput(context, input) {
       }
       context.inputRef.current.focus();
     }
-    if (isTypingKey(event)) {
-      event.stopPropagation();
-      return;
-    }
     trackCaret();
     if (handleKey(event)) {
       event.preventDefault();
@@ -177,7 +177,13 @@ export function listenToInput(context, input) {
   }
   // A paste of images is consumed on `window` before it gets here.
   input.addEventListener('paste', paste, options);
-  window.addEventListener('keydown', handleKeyDown, options);
+  document.addEventListener('keydown', handleKeyDown, options);
+  // Safari reports the selection changes of a textarea on the document.
+  document.addEventListener(
+    'selectionchange',
+    () => document.activeElement === input && trackCaret(),
+    options,
+  );
   window.addEventListener('click', () => setTimeout(restoreFocus), options);
   return () => controller.abort();
 }

@@ -4,7 +4,7 @@ import {useLayoutEffect, useMemo, useReducer, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {EntryText} from '../entry/entry_text';
 import {findStyledRanges, splitByRanges} from '../entry/text_segments';
-import {measureCaret} from './text_geometry';
+import {measureLineTop} from './text_geometry';
 import {useActiveText} from './use_active_text';
 
 const splitText = (text, isActive) =>
@@ -92,8 +92,7 @@ export function RowText({row, isActive, onPressTag}) {
         isActive && {
           row,
           getHeight: () => state.measureHeight(),
-          getLineTop: offset =>
-            measureCaret(elementRef.current, row.entry.text, offset).y,
+          getLineTop: offset => measureLineTop(elementRef.current, offset),
         },
       [row, isActive, state],
     ),

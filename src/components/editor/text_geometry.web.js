@@ -74,3 +74,19 @@ export function findOffsetAtPoint(element, text, {x, y}) {
     );
   });
 }
+
+/** Returns the top of the line at `offset` in the rendered `element`, without a hidden copy. */
+export function measureLineTop(element, offset) {
+  const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  let nodeOffset = offset;
+  while (walker.nextNode()) {
+    if (nodeOffset <= walker.currentNode.length) {
+      const range = new Range();
+      range.setStart(walker.currentNode, nodeOffset);
+      const box = [...range.getClientRects()].at(-1);
+      return box ? box.top - element.getBoundingClientRect().top : 0;
+    }
+    nodeOffset -= walker.currentNode.length;
+  }
+  return 0;
+}

@@ -72,30 +72,32 @@ const EditorPage = observer(({navigation, params}) => {
 
   return (
     <EditorContext value={context}>
-      <Screen header={<EditorHeader />}>
-        <TimeDetailsArea isDisabled={selection.isActive}>
-          <PointerArea>
-            <EntryList />
-            <PinnedHeading />
-          </PointerArea>
-          {loader.status === 'loading' && !params.isNew && (
-            <View style={styles.loading}>
-              <LoadingView />
-            </View>
-          )}
-          {loader.status === 'failed' && (
-            <View style={styles.failure}>
-              <ErrorView
-                title="This note could not be read"
-                message="Nothing in it was changed."
-                onRetry={() => loader.loadFirstPage()}
-              />
-            </View>
-          )}
-        </TimeDetailsArea>
-        <TagCompletion />
-        {selection.isActive && <SelectionBar />}
-      </Screen>
+      <TimeDetailsArea isDisabled={selection.isActive}>
+        <Screen header={<EditorHeader />}>
+          <View style={styles.page}>
+            <PointerArea>
+              <EntryList />
+              <PinnedHeading />
+            </PointerArea>
+            {loader.status === 'loading' && !params.isNew && (
+              <View style={styles.loading}>
+                <LoadingView />
+              </View>
+            )}
+            {loader.status === 'failed' && (
+              <View style={styles.failure}>
+                <ErrorView
+                  title="This note could not be read"
+                  message="Nothing in it was changed."
+                  onRetry={() => loader.loadFirstPage()}
+                />
+              </View>
+            )}
+          </View>
+          <TagCompletion />
+          {selection.isActive && <SelectionBar />}
+        </Screen>
+      </TimeDetailsArea>
     </EditorContext>
   );
 });
@@ -112,6 +114,7 @@ export function EditorScreen({navigation, route: {params}}) {
 }
 
 const useStyles = createStylesHook(theme => ({
+  page: {flex: 1},
   loading: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
   failure: {...StyleSheet.absoluteFill, backgroundColor: theme.background},
 }));

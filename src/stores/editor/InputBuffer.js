@@ -7,6 +7,8 @@ const MARKER_DIGITS = '\u2061\u2062\u2063\u2064';
 const MARKER_LENGTH = 6;
 const MARKER_PATTERN = /^[\u2061-\u2064]*/;
 const SENTINELS = '\n'.repeat(8);
+// The system's own undo, or a copy of the whole input, can bring back an earlier generation.
+const STALE_PREFIX_PATTERN = /[\u2061-\u2064]{6}[^]*\n/;
 const MAX_HIDDEN_LENGTH = 10_000;
 
 function formatMarker(generation) {
@@ -81,7 +83,7 @@ export class InputBuffer {
       this.#applyDifference(snapshot, row, text, caretOffset);
     } else {
       // Typing after Select All replaced the marker too.
-      editor.replaceText({start: 0, end: row.entry.text.length, text});
+      this.#replaceText(row, 0, row.entry.text.length, text);
     }
     const entryId = editor.activeRow.id;
     // The change is older than the caret's move to another entry.
@@ -172,7 +174,9 @@ export class InputBuffer {
       snapshot.text.startsWith(marker);
     return (
       this.#snapshots.get(marker) ??
-      [...this.#snapshots.values()].find(hasLostDigit)
+      [...this.#snapshots.values()].find(
+        snapshot => hasLostDigit(snapshot) || text.endsWith(snapshot.text),
+      )
     );
   }
 
@@ -201,8 +205,13 @@ export class InputBuffer {
       return;
     }
     const [start, end] = [change.start, change.end].map(toEntryOffset);
+    this.#replaceText(row, start, end, change.text);
+  }
+
+  #replaceText(row, start, end, bufferText) {
+    const text = bufferText.replace(STALE_PREFIX_PATTERN, '');
     this.#editor.moveCaret(row, end);
-    this.#editor.replaceText({start, end, text: change.text});
+    this.#editor.replaceText({start, end, text});
   }
 
   #deleteBackward(row, end) {

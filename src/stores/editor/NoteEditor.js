@@ -168,6 +168,7 @@ export class NoteEditor {
       typingKind: edit.typingKind,
       timeMs: Date.now(),
     };
+    this.hasCaret = true;
     this.history.addStep(step);
     this.#replaceEntries(step.before, entries, edit.caret, deletionReason);
     return step;

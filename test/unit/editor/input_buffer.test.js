@@ -142,6 +142,24 @@ test('typing forward needs no write', async () => {
   expect(input).toMatchObject({text, droppedWriteCount: 0});
 });
 
+test('the marker and the hidden lines never reach an entry', async () => {
+  const {editor} = await openNote([]);
+  const {input} = connectInput(editor);
+  const applyAction = performAction => {
+    performAction(input);
+    input.deliverEvents();
+    input.deliverWrites();
+  };
+  applyAction(revise(0, 'one\ntwo'));
+  const earlierText = input.text;
+  applyAction(() => input.replaceText('x', {start: 0, end: 0}));
+  expect(getTexts(editor)).toEqual(['one', 'xtwo']);
+  applyAction(replaceAll(earlierText));
+  expect(getTexts(editor)).toEqual(['one', 'two']);
+  applyAction(revise(0, earlierText));
+  expect(getTexts(editor)).toEqual(['one', 'twotwo']);
+});
+
 test('a late change goes to its own entry after a tap on another', async () => {
   const {editor} = await openNote(['one', 'teh']);
   placeCaret(editor, 1, 3);
