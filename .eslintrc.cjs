@@ -42,6 +42,7 @@ module.exports = {
     'import/resolver': {node: {extensions: ['.js', '.web.js']}},
   },
   rules: {
+    'import/named': 'error',
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'import/no-restricted-paths': ['error', {zones: IMPORT_ZONES}],
     'no-console': 'error',

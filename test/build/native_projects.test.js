@@ -40,9 +40,10 @@ for (const [platform, modulePlatform] of [
   });
 }
 
-test('the Android manifests request network permissions only', () => {
+test('the Android manifests request network and billing permissions only', () => {
   const elements = [
     'android/app/src/main/AndroidManifest.xml',
+    'modules/store-billing/android/src/main/AndroidManifest.xml',
     ...NATIVE_PACKAGES.map(
       name => `node_modules/${name}/android/src/main/AndroidManifest.xml`,
     ),
@@ -57,6 +58,6 @@ test('the Android manifests request network permissions only', () => {
     .map(getName);
   assert.deepEqual(
     new Set(elements.map(getName).filter(name => !removedNames.includes(name))),
-    new Set(['ACCESS_NETWORK_STATE', 'INTERNET']),
+    new Set(['ACCESS_NETWORK_STATE', 'BILLING', 'INTERNET']),
   );
 });
