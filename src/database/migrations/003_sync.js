@@ -13,6 +13,7 @@ export default [
   'INSERT INTO sync_state DEFAULT VALUES',
 
   // Pulled records that are not applied yet. A null `record` means that the server purged it.
+  // The key starts with `noteId`, so a page of random ids changes few pages of the index.
   `CREATE TABLE staged_records (
     stagedId INTEGER PRIMARY KEY,
     tableName TEXT NOT NULL,
@@ -20,9 +21,11 @@ export default [
     noteId TEXT NOT NULL,
     isDeleted INTEGER NOT NULL,
     record TEXT,
-    UNIQUE (recordId, tableName)
+    UNIQUE (noteId, recordId, tableName)
   )`,
   'CREATE INDEX staged_records_by_note ON staged_records (noteId, isDeleted)',
+  // The note of an image is that of its entry, which can change.
+  "CREATE UNIQUE INDEX staged_images ON staged_records (recordId) WHERE tableName = 'images'",
 
   'ALTER TABLE outbox ADD COLUMN rejection TEXT',
   'ALTER TABLE outbox ADD COLUMN rejectionCycleId TEXT',
