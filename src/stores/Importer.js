@@ -63,17 +63,23 @@ export const Importer = TaskStore.named('Importer')
         imageCount: 0,
         noteCount: 0,
       };
+      let hasOtherWriter = false;
+      const unsubscribe = self.repository.subscribe(({source}) => {
+        hasOtherWriter ||= source === 'tab';
+      });
       try {
         const {writeImport} = await import('./transfer_chunk');
         await writeImport(self.preview.plan, {
           repository: self.repository,
           task,
+          isIdle: () => self.isScreenOpen && !hasOtherWriter,
           onWrite: totals => Object.assign(result, totals),
         });
       } catch (error) {
         result.outcome =
           error instanceof TaskCancelledError ? 'cancelled' : 'failed';
       }
+      unsubscribe();
       self.reset();
       if (self.isScreenOpen) {
         self.setState({status: 'done', result});

@@ -3,24 +3,26 @@ import {sumBy} from 'es-toolkit/math/sumBy';
 import {readRowsById} from '../../database/backup';
 
 // Autosave waits for at most one transaction. A weight of 1 is a short entry.
-const MAX_BATCH_WEIGHT = 700;
+const SHORT_BATCH_WEIGHT = 700;
+// Takes about 40% less time per entry, because each commit rewrites many index pages.
+const LONG_BATCH_WEIGHT = 3500;
 const CHARACTERS_PER_WEIGHT = 200;
-const IMAGE_WEIGHT = 35;
+const IMAGE_WEIGHT = 70;
 
 const getWeight = ({entries, images}) =>
   sumBy(entries, entry => 1 + entry.text.length / CHARACTERS_PER_WEIGHT) +
   images.length * IMAGE_WEIGHT;
 
-function splitIntoBatches(changes) {
-  const batches = [];
-  for (const change of changes) {
-    if (batches.length === 0 || batches.at(-1).weight >= MAX_BATCH_WEIGHT) {
-      batches.push({changes: [], weight: 0});
-    }
-    batches.at(-1).changes.push(change);
-    batches.at(-1).weight += getWeight(change);
+function takeBatch(changes, startIndex, maxWeight) {
+  let endIndex = startIndex;
+  for (
+    let weight = 0;
+    endIndex < changes.length && weight < maxWeight;
+    endIndex++
+  ) {
+    weight += getWeight(changes[endIndex]);
   }
-  return batches;
+  return changes.slice(startIndex, endIndex);
 }
 
 /** Writes the image files of `changes`, and resolves to a map from each image to its record. */
@@ -88,20 +90,26 @@ async function writeBatch(repository, changes) {
 
 /**
  * Writes `plan` in short transactions, each of which leaves whole entries with their images.
- * `onWrite({entryCount, imageCount, noteCount})` receives the totals after each one.
+ * `onWrite({entryCount, imageCount, noteCount})` receives the totals after each one. Transactions
+ * are longer while `isIdle()` says that nobody is typing.
  */
-export async function writeImport(plan, {repository, task, onWrite}) {
-  const batches = splitIntoBatches(plan.changes);
+export async function writeImport(
+  plan,
+  {repository, task, onWrite, isIdle = () => false},
+) {
   const writtenNotes = new Set();
   let entryCount = 0;
   let imageCount = 0;
-  task.startPhase(
-    'Importing',
-    sumBy(batches, batch => batch.weight),
-  );
-  for (const [index, {changes}] of batches.entries()) {
-    await task.advance(batches[index - 1]?.weight);
-    for (const change of await writeBatch(repository, changes)) {
+  let batch = [];
+  task.startPhase('Importing', sumBy(plan.changes, getWeight));
+  for (let index = 0; index < plan.changes.length; index += batch.length) {
+    await task.advance(sumBy(batch, getWeight));
+    batch = takeBatch(
+      plan.changes,
+      index,
+      isIdle() ? LONG_BATCH_WEIGHT : SHORT_BATCH_WEIGHT,
+    );
+    for (const change of await writeBatch(repository, batch)) {
       writtenNotes.add(change.note);
       entryCount += Math.min(1, change.entries.length);
       imageCount += change.images.length;

@@ -86,6 +86,14 @@ export const BackupScreen = observer(() => {
         icon={Archive}
         title="All your notes in one file"
         message="Import it on any device to get everything back, with times and images. Each note is also inside as plain text.">
+        {result && <BackupResult result={result} />}
+        {failure && (
+          <Notice
+            isError
+            title="No backup was made"
+            paragraphs={[failure.explanation]}
+          />
+        )}
         <CellGroup>
           <Cell label="Notes" value={formatNumber(summary.noteCount)} />
           <Cell label="Entries" value={formatNumber(summary.entryCount)} />
@@ -107,14 +115,6 @@ export const BackupScreen = observer(() => {
             label="Back up now"
             isBusy={backup.isBusy}
             onPress={() => backup.createBackup()}
-          />
-        )}
-        {result && <BackupResult result={result} />}
-        {failure && (
-          <Notice
-            isError
-            title="No backup was made"
-            paragraphs={[failure.explanation]}
           />
         )}
         <AppText variant="caption" color="secondaryText" isCentered>

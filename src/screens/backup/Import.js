@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import Import from 'lucide-react-native/icons/import';
 import {observer} from 'mobx-react';
-import {useCallback, useEffect} from 'react';
+import {useCallback} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ImportPreview} from '../../components/backup/import_preview';
@@ -47,7 +47,7 @@ export const ImportScreen = observer(() => {
   const {backup, services} = useStore();
   const {importer} = backup;
 
-  useEffect(() => importer.openScreen(), [importer]);
+  useFocusEffect(importer.openScreen);
   useFocusEffect(
     useCallback(
       () => services.documents.subscribeToDrops(importer.readFiles),
