@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '../../../common/time';
 import {readDeletedItems} from '../../../src/database/deleted_items';
 import {eraseItem} from '../../../src/stores/deleted/item_actions';
 import {deleteNote} from '../../../src/stores/repository/note_deletion';
@@ -13,7 +14,7 @@ async function syncInOrder(...devices) {
 }
 
 test('a note that is deleted for good leaves other devices, and a backup returns it to them', async () => {
-  const {phone, laptop, entries, noteId} = await createSyncFixture();
+  const {clock, phone, laptop, entries, noteId} = await createSyncFixture();
   const image = await phone.attachImage(entries[1]);
   const {bytes} = await createBackup(phone.repository);
   await syncInOrder(phone, laptop);
@@ -24,6 +25,8 @@ test('a note that is deleted for good leaves other devices, and a backup returns
     limit: 1,
   });
   await eraseItem(phone.repository, item, new LongTask());
+  // Sync holds a deletion back during the undo window.
+  clock.now += MINUTE_MS;
   await syncInOrder(phone, laptop);
   expect(await laptop.readRows('entries', "text <> ''")).toEqual([]);
   expect(await laptop.repository.imageFiles.listImages()).toEqual([]);

@@ -32,6 +32,9 @@ function declareJsonSize(size) {
 
 let repository;
 
+const readRows = async () =>
+  (await repository.database.executeBatch(CONTENT_STATEMENTS)).flat();
+
 beforeAll(async () => {
   ({repository} = await createMemoryDevice().openRepository());
 });
@@ -67,9 +70,7 @@ test.each([
     explanation: expect.stringContaining(cause),
     fileName: 'backup.zip',
   });
-  expect(
-    (await repository.database.executeBatch(CONTENT_STATEMENTS)).flat(),
-  ).toEqual([]);
+  expect(await readRows()).toEqual([]);
   expect(await repository.imageFiles.listImages()).toEqual([]);
 });
 
@@ -112,3 +113,72 @@ test('either refuses a backup with one changed byte or reads the same data', asy
     new Set(['FileError', await readData(BACKUP_BYTES)]),
   );
 });
+
+test.each([
+  [
+    'ambiguous: it could be 1 February 2027 or 2 January 2027',
+    'j.txt',
+    '\n[01/02/2027 09:00] a',
+    2,
+  ],
+  [
+    'ambiguous',
+    'j.txt',
+    '[13/01/2027 09:00] a\n[01/13/2027 09:00] b\n[01/02/2027 09:00] c',
+    3,
+  ],
+  ['ambiguous', '01-02-2027.md', '- 09:00 a', undefined],
+  ['but the file name says', '2027-01-08.md', '# 2027-01-06\n- 09:00 a', 1],
+  ['not a real date', 'j.txt', '[2027-02-30 09:00] a', 1],
+  ['not between 1900 and 2099', 'j.txt', '[0207-02-03 09:00] a', 1],
+  ['not a real time', 'j.txt', '[2027-01-07 25:00] a', 1],
+  [
+    'cannot be read',
+    'j.txt',
+    '[2027-01-06 09:00] a\n[7 Janury 2027 09:00] b',
+    2,
+  ],
+  [
+    'cannot be read',
+    'a.txt',
+    '6 January 2027\n09:00  a\nThursday, 7 January\n09:00  b',
+    3,
+  ],
+  ['time but no date', 'notes.md', '# Notes\n- 09:00 a', 2],
+  [
+    'no timestamps',
+    'a.txt',
+    'Thursday, 7 January 2027\n10:30 dentist\nsecond',
+    undefined,
+  ],
+  [
+    'elapsed times',
+    'a.txt',
+    'Thursday, 7 January 2027\n+0:00:00  a\n+0:04:09  b',
+    undefined,
+  ],
+  ['No dates or times', 'a.txt', 'milk\neggs', undefined],
+  [
+    'UTF-8',
+    'j.txt',
+    Buffer.from('[2027-01-07 09:00] café au lait', 'latin1'),
+    undefined,
+  ],
+  ['UTF-8', 'j.txt', Buffer.from('[2027-01-07 09:00] a', 'utf16le'), undefined],
+  ['250,000 lines', 'j.txt', 'a\n'.repeat(250_001), undefined],
+])(
+  'refuses a file with "%s" (%s), and writes nothing',
+  async (cause, fileName, content, lineNumber) => {
+    await expect(
+      importFiles(repository, {
+        '2027-01-07.md': '- 09:15 valid',
+        [fileName]: content,
+      }),
+    ).rejects.toMatchObject({
+      explanation: expect.stringContaining(cause),
+      fileName,
+      lineNumber,
+    });
+    expect(await readRows()).toEqual([]);
+  },
+);
