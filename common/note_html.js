@@ -98,7 +98,12 @@ export function renderNoteHtml(
   return renderDocument({
     title,
     headHtml,
-    css: buildNoteCss(THEMES[theme], {gutterWidth, marginMode, paper}),
+    css: buildNoteCss(THEMES[theme], {
+      gutterWidth,
+      isWebPage,
+      marginMode,
+      paper,
+    }),
     bodyHtml: `<main>${header ? renderHeader(header) : ''}${rows.join('')}</main>${footerHtml}`,
   });
 }

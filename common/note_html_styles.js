@@ -24,27 +24,43 @@ const PAGE_RULE_BUILDERS = {
     content: counter(page) " / " counter(pages);
     font: 11px ${getCssFontFamily(theme.timeFont)}; color: ${theme.secondaryText};
   }
-}
-@media print { main { padding: 0 ${PAGE_MARGIN_PT}pt; } }`,
+}`,
   // A zero margin leaves the browser no room for a header. An engine that cannot repeat
   // padding on each page keeps its margins, or text would touch the edge of the paper.
   padding: (theme, size) => `
 @page { size: ${size}; margin: ${PAGE_MARGIN_PT}pt 0; }
-@media print {
-  body::before { content: ""; position: fixed; inset: 0; z-index: -1; background: ${theme.background}; }
-  main { padding: 16px ${PAGE_MARGIN_PT}pt; }
-  @supports (box-decoration-break: clone) {
-    @page { margin: 0; }
-    main { padding: ${PAGE_MARGIN_PT}pt; box-decoration-break: clone; }
-  }
+body::before { content: ""; position: fixed; inset: 0; z-index: -1; background: ${theme.background}; }
+main { padding-top: 16px; }
+@supports (box-decoration-break: clone) {
+  @page { margin: 0; }
+  main { padding: ${PAGE_MARGIN_PT}pt; box-decoration-break: clone; }
 }`,
   // The converter paints each page and adds the vertical margins.
-  converter: () => `@media print { main { padding: 0 ${PAGE_MARGIN_PT}pt; } }`,
+  converter: () => '',
 };
 
-/** Builds the style sheet of the note template. `marginMode` is a key of `PAGE_RULE_BUILDERS`. */
-export function buildNoteCss(theme, {gutterWidth, marginMode, paper}) {
+// WebKit and Firefox ignore `break-after`, so a heading above a long entry reserves room for it.
+// Ligatures are off, because some PDF readers copy them as other characters.
+const buildPrintCss = (theme, {marginMode, paper}) => `
+html {
+  font-size: ${FONTS[theme.textFont].isMonospace ? 13.5 : 15}px; line-height: 23px;
+  font-variant-ligatures: none;
+}
+main { padding: 0 ${PAGE_MARGIN_PT}pt; }
+.time { font-size: 12px; }
+.row { margin-bottom: 8px; }
+.long { break-inside: auto; }
+.long h2, .long h3 { break-after: avoid; break-inside: avoid; border-bottom: 120px solid transparent; margin-bottom: -120px; }
+.long h2 { padding-bottom: 10px; }
+${PAGE_RULE_BUILDERS[marginMode](theme, paper?.name ?? 'auto')}`;
+
+/**
+ * Builds the style sheet of the note template. `marginMode` is a key of `PAGE_RULE_BUILDERS`. Only
+ * a web page has a print media query, because one makes Chromium shape all text four more times.
+ */
+export function buildNoteCss(theme, {gutterWidth, isWebPage, ...printOptions}) {
   const {isMonospace} = FONTS[theme.textFont];
+  const printCss = buildPrintCss(theme, printOptions);
   return `
 html {
   color-scheme: ${theme.isDark ? 'dark' : 'light'};
@@ -85,14 +101,5 @@ a { color: ${theme.accent}; text-underline-offset: 3px; }
 .photos * { max-width: 100%; border-radius: ${LAYOUT.photoRadius}px; background: ${theme.surface}; }
 .photos img { display: block; height: auto; }
 .missing { display: grid; place-items: center; overflow: hidden; text-align: center; font-size: 13px; line-height: 18px; color: ${theme.secondaryText}; }
-@media print {
-  html { font-size: ${isMonospace ? 13.5 : 15}px; line-height: 23px; }
-  .time { font-size: 12px; }
-  .row { margin-bottom: 8px; }
-  .long { break-inside: auto; }
-  ${/* WebKit and Firefox ignore `break-after`, so a heading reserves room for the lines below. */ ''}
-  .long h2, .long h3 { break-after: avoid; break-inside: avoid; border-bottom: 120px solid transparent; margin-bottom: -120px; }
-  .long h2 { padding-bottom: 10px; }
-}
-${PAGE_RULE_BUILDERS[marginMode](theme, paper?.name ?? 'auto')}`;
+${isWebPage ? `@media print { ${printCss} }` : printCss}`;
 }

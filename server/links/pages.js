@@ -54,7 +54,7 @@ html { color-scheme: light dark; font: 16px/24px ${getCssFontFamily('Inter')}; }
 body { display: grid; place-items: center; min-height: 90vh; margin: 0; text-align: center; }
 main { max-width: 360px; padding: 24px; }
 h1 { margin: 20px 0 8px; font-size: 22px; line-height: 30px; font-weight: 600; }
-p { margin: 0 0 28px; }
+p { margin: 0 0 28px; text-wrap: balance; }
 a { display: inline-block; padding: 13px 22px; border-radius: 12px; font-weight: 600; text-decoration: none; outline-offset: 2px; }
 a:hover { opacity: 0.9; }
 ${buildColorCss(THEMES.light)}

@@ -30,5 +30,6 @@ export async function loadFontCss(fontFamilies) {
       FONT_WEIGHTS.map(weight => loadFontFace(family, weight)),
     ),
   );
-  return rules.join('\n');
+  // These files map tabular digits to private-use characters, which PDF readers would copy.
+  return [...rules, '.time { font-variant-numeric: normal; }'].join('\n');
 }

@@ -15,12 +15,22 @@ export async function waitForLayout() {
   await delay(0);
 }
 
+/** Lists the CSS properties that the app sets, a fraction of those that a capture would copy. */
+function listUsedProperties(view) {
+  const rules = [...document.styleSheets]
+    .filter(sheet => !sheet.href)
+    .flatMap(sheet => [...sheet.cssRules]);
+  const styleOwners = [...rules, view, ...view.querySelectorAll('[style]')];
+  return [...new Set(styleOwners.flatMap(({style = []}) => [...style]))];
+}
+
 /** Captures `view` at `scale` pixels per point, as a PNG file for `shareFiles`. */
 export async function captureView(view, {scale, fontFamilies}) {
   const {domToBlob} = await import('modern-screenshot');
   let hasMissingImage = false;
   const content = await domToBlob(view, {
     scale,
+    includeStyleProperties: listUsedProperties(view),
     font: {cssText: await loadFontCss(fontFamilies, view.textContent)},
     fetch: {
       // The library only logs a failed request.

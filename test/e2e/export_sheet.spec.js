@@ -233,6 +233,11 @@ test.describe('on a phone', () => {
     await getButton(page, 'Close').click({trial: true});
     await dragFinger(page, {x: 160, y: 330}, {x: 160, y: 110});
     await expect(page.getByTestId('export-range')).toBeInViewport({ratio: 1});
+    await getButton(page, 'Close').click();
+
+    await openExportSheet(page);
+    await expectButtonInView(page);
+    await getButton(page, 'Close').click({trial: true});
     await dragFinger(page, {x: 160, y: 60}, {x: 160, y: 400});
     await expect(getExportSheet(page)).toBeHidden();
   });

@@ -151,6 +151,15 @@ test('stays open without a message when the share sheet is cancelled', async () 
   expect(screen.getByTestId('export-submit')).toBeEnabled();
 });
 
+test('opens one share sheet for a double tap', async () => {
+  await openSheet(['Standup']);
+  await pressButton('Text', 'radio');
+  fireEvent.press(screen.getByTestId('export-submit'));
+  fireEvent.press(screen.getByTestId('export-submit'));
+  await advanceSteps();
+  expect(mockShareSheet).toHaveBeenCalledTimes(1);
+});
+
 test('reports a conversion that never settles, and succeeds on the next try', async () => {
   await openSheet(['Standup']);
   generatePDF.mockReturnValueOnce(new Promise(() => {}));

@@ -13,8 +13,8 @@ export function Dialog({title, header, footer, onClose, children}) {
           {header}
           <ScrollView>{children}</ScrollView>
           {footer}
+          <ToastHost />
         </View>
-        <ToastHost />
       </View>
     </Modal>
   );

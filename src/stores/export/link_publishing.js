@@ -17,7 +17,8 @@ const USER_MESSAGES = {
   session_inactive: SIGN_IN_MESSAGE,
   pro_required: 'Links need an active Minuted Pro subscription',
   note_not_found: 'This note has not synced yet. Try again in a moment',
-  images_not_uploaded: 'Some photos have not synced yet. Try again in a moment',
+  images_not_uploaded:
+    'Some photos have not synced yet. Sync the device that added them, or choose a range without them',
   link_quota_exceeded: 'You have too many links. Revoke some in Settings first',
   snapshot_too_large: `A link holds up to ${formatEntryCount(MAX_SNAPSHOT_ENTRY_COUNT)}, ${formatCount(MAX_SNAPSHOT_TEXT_LENGTH, 'character')} and ${formatCount(MAX_SNAPSHOT_IMAGE_COUNT, 'photo')}. Choose a smaller range`,
 };

@@ -71,6 +71,8 @@ export async function capturePrintJob(page) {
       ({target}) => {
         if (target.srcdoc) {
           target.contentWindow.print = () => {
+            // The real `print` also starts with a layout.
+            target.contentDocument.body.getBoundingClientRect();
             globalThis.printJob = {
               html: target.srcdoc,
               title: document.title,
