@@ -95,3 +95,18 @@ test('previews a file that is dropped on the Import screen', async ({page}) => {
   await getButton(page, 'Choose files').dispatchEvent('drop', {dataTransfer});
   await expect(page.getByText('1 entry to import')).toBeVisible();
 });
+
+test('makes no file if the backup is cancelled', async ({page}) => {
+  await openApp(page, '/settings');
+  await page.evaluate(() => globalThis.minuted.loadSampleNotes());
+  // The backup cannot finish before its code has loaded.
+  await page.route('**/transfer_chunk-*', async route => {
+    await getButton(page, 'Cancel').click();
+    await route.continue();
+  });
+  await getButton(page, 'Back up to a file').click();
+  await getButton(page, 'Back up now').click();
+  await expect(getButton(page, 'Back up now')).toBeEnabled();
+  await expect(page.getByText('Never', {exact: true})).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
