@@ -156,6 +156,8 @@ export const Sync = FeatureStore.named('Sync')
         [
           reaction(getSyncToken, updateCoordinator),
           reaction(() => self.root.account.isSignedIn, refreshSummary),
+          // A sign-in can queue every row again.
+          reaction(() => self.root.account.token, refreshSummary),
           self.repository.subscribe(({source}) => {
             if (source === 'autosave' || source === 'local') {
               scheduleSummaryRefresh();

@@ -7,7 +7,10 @@ import {startRealBackend} from './support/sync_backends.js';
 import {createJpeg} from './support/sync_records.js';
 
 let backend;
-before(async () => (backend = await startRealBackend()));
+before(
+  async () =>
+    (backend = await startRealBackend({environment: {LOG_LEVEL: 'error'}})),
+);
 after(() => backend.close());
 
 async function openStream(context, user, streamBackend = backend) {
