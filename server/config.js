@@ -56,7 +56,7 @@ const SERVER_VARIABLES = {
   MAIL_FROM: z
     .string()
     .refine(
-      mailbox => z.email().safeParse(getMailboxAddress(mailbox)).success,
+      mailbox => z.regexes.html5Email.test(getMailboxAddress(mailbox)),
       'Expected "address" or "Name <address>"',
     ),
   SUPPORT_EMAIL: z.email().optional(),

@@ -13,6 +13,8 @@ export const createMailer = smtpUrl =>
   nodemailer.createTransport({
     url: smtpUrl,
     requireTLS: isTlsRequired(smtpUrl),
+    // A local relay usually offers STARTTLS with a self-signed certificate.
+    ...(isLoopbackUrl(smtpUrl) && {tls: {rejectUnauthorized: false}}),
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,

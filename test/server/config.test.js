@@ -59,6 +59,11 @@ for (const [name, value] of [
   });
 }
 
+test('accepts a sender whose domain is a local host name', () => {
+  const environment = {...VALID_ENVIRONMENT, MAIL_FROM: 'minuted@localhost'};
+  assert.deepEqual(getInvalidNames(environment), []);
+});
+
 test('refuses a partly configured store', () => {
   assert.deepEqual(
     getInvalidNames({

@@ -68,6 +68,23 @@ test('tells a rejected address from a mail outage, and logs neither address', as
   assert.doesNotMatch(log, /example\.com/);
 });
 
+test('accepts a self-signed certificate from a loopback mail server only', async t => {
+  // Without `key` and `cert`, smtp-server offers STARTTLS with its own self-signed certificate.
+  const smtpServer = new SMTPServer({
+    authOptional: true,
+    disableReverseLookup: true,
+  }).listen(0, '127.0.0.1');
+  await once(smtpServer, 'listening');
+  t.after(() => smtpServer.close());
+
+  const mailer = createMailer(`smtp://127.0.0.1:${smtpServer.address().port}`);
+  assert.equal(await mailer.verify(), true);
+  assert.notEqual(
+    createMailer('smtp://mail.example:587').options.tls?.rejectUnauthorized,
+    false,
+  );
+});
+
 test('requires TLS for a remote mail server, unless its URL opts out', () => {
   for (const [smtpUrl, expected] of [
     ['smtp://mail.example:587', true],
