@@ -1,26 +1,16 @@
+import {randomUUID} from 'node:crypto';
 import * as z from 'zod';
-import {computeHmac} from '../hashes.js';
 
 /** The notification topic for changes to a user's sessions or entitlement. */
 export const getAccessTopic = userId => `access:${userId}`;
 
-/**
- * Derives a version 8 UUID from `email`. Devices keep one database per user id, so an account
- * that a restored backup lacks must get its former id when it signs in again.
- */
-function deriveUserId(authSecret, email) {
-  return computeHmac(authSecret, 'user_id', email)
-    .toString('hex')
-    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
-}
-
 /** Returns `{userId, email, epoch}`. */
-export async function findOrCreateUser({pool, config}, email) {
-  await pool.query(
+export async function findOrCreateUser(client, email) {
+  await client.query(
     'INSERT INTO users (id, email) VALUES ($1, $2) ON CONFLICT DO NOTHING',
-    [deriveUserId(config.authSecret, email), email],
+    [randomUUID(), email],
   );
-  const {rows} = await pool.query(
+  const {rows} = await client.query(
     'SELECT id AS "userId", email, epoch FROM users WHERE email = $1',
     [email],
   );

@@ -23,7 +23,7 @@ export async function authRoutes(server) {
     {schema: {body: verifyRequestSchema}},
     async request => {
       await codes.requireCode(request);
-      const user = await findOrCreateUser(server, request.body.email);
+      const user = await findOrCreateUser(pool, request.body.email);
       return {
         token: await createSession(pool, user.userId),
         ...(await entitlements.describeAccount(user)),

@@ -93,6 +93,7 @@ export class AppleVerifier {
         ? renewal.gracePeriodExpiresDate
         : (transaction.revocationDate ?? transaction.expiresDate),
       willRenew: renewal.autoRenewStatus === AutoRenewStatus.ON,
+      buyerId: transaction.appAccountToken,
     };
   }
 

@@ -67,7 +67,7 @@ export class Entitlements {
     return {...user, ...(await this.getEntitlement(user.userId))};
   }
 
-  /** Verifies `receipt` and binds its purchase to `userId`. */
+  /** Verifies `receipt` and binds its purchase to `userId`, unless another account owns it. */
   async claimPurchase(userId, {store, receipt}) {
     const purchase = await this.stores.fetchPurchaseByReceipt(store, receipt);
     await this.#savePurchase(userId, purchase);
@@ -88,13 +88,10 @@ export class Entitlements {
     if (!purchase) {
       return;
     }
-    const userId =
+    const ownerId =
       (await findOwnerId(this.pool, store, purchase.purchaseId)) ??
-      (await findUserId(this.pool, purchase.buyerId)) ??
       (await findOwnerId(this.pool, store, purchase.replacedPurchaseId));
-    if (userId) {
-      await this.#savePurchase(userId, purchase);
-    }
+    await this.#savePurchase(ownerId, purchase);
   }
 
   /** Catches the renewals and refunds whose notifications were lost. */
@@ -141,7 +138,16 @@ export class Entitlements {
     }
   }
 
-  async #savePurchase(userId, purchase) {
+  /**
+   * Saves `purchase` for the account that paid for it or, if that is unknown, for `defaultUserId`.
+   * Apple keeps the `purchaseId` when the same Apple Account subscribes again for another user.
+   */
+  async #savePurchase(defaultUserId, purchase) {
+    const buyerId = await findUserId(this.pool, purchase.buyerId);
+    const userId = buyerId ?? defaultUserId;
+    if (!userId) {
+      return;
+    }
     const {store, isActive, needsAcknowledgement, checkedAt} = purchase;
     const expiresAt = getEffectiveExpiry(purchase);
     // Google refunds a purchase that is not acknowledged in three days, so that is rechecked soon.
@@ -149,12 +155,11 @@ export class Entitlements {
       isActive && !needsAcknowledgement
         ? Math.min(expiresAt, checkedAt + ACTIVE_CHECK_INTERVAL_MS)
         : checkedAt + RETRY_INTERVAL_MS;
-    await saveSubscription(this.pool, {
-      ...purchase,
-      userId,
-      expiresAt,
-      nextCheckAt,
-    });
+    await saveSubscription(
+      this.pool,
+      {...purchase, userId, expiresAt, nextCheckAt},
+      {allowOwnerChange: Boolean(buyerId)},
+    );
     await this.notifications.publish(this.pool, getAccessTopic(userId));
     if (needsAcknowledgement) {
       await this.stores

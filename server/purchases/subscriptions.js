@@ -55,16 +55,24 @@ export async function claimCheck(client, {store, purchaseId}, retryAt) {
   return rowCount > 0;
 }
 
-/** Inserts or updates `subscription`, unless the stored one has another user or is newer. */
-export async function saveSubscription(client, subscription) {
+/**
+ * Inserts or updates `subscription`, unless the stored one is newer or, without
+ * `allowOwnerChange`, belongs to another user.
+ */
+export async function saveSubscription(
+  client,
+  subscription,
+  {allowOwnerChange},
+) {
   await client.query(
     `INSERT INTO subscriptions AS stored (store, purchase_id, user_id, product_id, is_sandbox,
        replaced_purchase_id, expires_at, will_renew, checked_at, next_check_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
      ON CONFLICT (store, purchase_id) DO UPDATE
-     SET product_id = $4, replaced_purchase_id = coalesce($6, stored.replaced_purchase_id),
+     SET user_id = $3, product_id = $4,
+       replaced_purchase_id = coalesce($6, stored.replaced_purchase_id),
        expires_at = $7, will_renew = $8, checked_at = $9, next_check_at = $10
-     WHERE stored.user_id = $3 AND stored.is_sandbox = $5 AND stored.checked_at <= $9`,
+     WHERE (stored.user_id = $3 OR $11) AND stored.is_sandbox = $5 AND stored.checked_at <= $9`,
     [
       subscription.store,
       subscription.purchaseId,
@@ -76,6 +84,7 @@ export async function saveSubscription(client, subscription) {
       subscription.willRenew,
       new Date(subscription.checkedAt),
       new Date(subscription.nextCheckAt),
+      allowOwnerChange,
     ],
   );
 }

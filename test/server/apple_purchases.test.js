@@ -99,6 +99,57 @@ test('binds an expired subscription, so that subscribing again in the store gran
   await assertProUntil(user, subscription.expiresDate);
 });
 
+for (const [description, reportPurchase] of [
+  [
+    'receipt',
+    (user, subscription) =>
+      sendReceipt(user, 'apple', store.signPayload(subscription)),
+  ],
+  [
+    'notification',
+    (user, subscription) => sendNotification('SUBSCRIBED', subscription),
+  ],
+]) {
+  test(`a ${description} moves a subscription to the account that paid for it again`, async () => {
+    const subscription = store.addSubscription({
+      status: Status.EXPIRED,
+      expiresDate: Date.now() - DAY_MS,
+    });
+    const previousReceipt = store.signPayload(subscription);
+    const previousOwner = await buySubscription(subscription);
+    const buyer = await app.signIn({isPro: false});
+    Object.assign(subscription, {
+      status: Status.ACTIVE,
+      expiresDate: Date.now() + DAY_MS,
+      appAccountToken: buyer.userId,
+    });
+    await reportPurchase(buyer, subscription);
+    await assertProUntil(buyer, subscription.expiresDate);
+
+    assertError(
+      await sendReceipt(previousOwner, 'apple', previousReceipt),
+      409,
+      'purchase_in_use',
+    );
+    await assertNotPro(previousOwner);
+  });
+}
+
+test('lets another account restore a purchase only after its buyer is deleted', async () => {
+  const buyer = await app.signIn({isPro: false});
+  const subscription = store.addSubscription({appAccountToken: buyer.userId});
+  const user = await buySubscription(subscription);
+  assertError(user.response, 409, 'purchase_in_use');
+
+  await buyer.sendRequest('DELETE', '/account', {
+    json: {code: await app.requestCode(buyer.email)},
+  });
+  await sendReceipt(user, 'apple', store.signPayload(subscription));
+  await app.signIn({email: buyer.email, isPro: false});
+  await sendNotification('DID_RENEW', subscription);
+  await assertProUntil(user, subscription.expiresDate);
+});
+
 for (const [description, fields, signer] of [
   ['another root certificate', {}, foreignSigner],
   ['another app', {bundleId: 'app.other'}],

@@ -20,6 +20,15 @@ async function requestNewCode() {
   return {email, code: await app.requestCode(email)};
 }
 
+async function startAppWithOtherSecret(t) {
+  const otherApp = await startTestServer({
+    databaseUrl: app.databaseUrl,
+    environment: {AUTH_SECRET: 'x'.repeat(32)},
+  });
+  t.after(() => otherApp.close());
+  return otherApp;
+}
+
 test('creates a free account for a correct code', async () => {
   const {email, code} = await requestNewCode();
   const {body} = await verifyCode(app, email, code);
@@ -104,11 +113,7 @@ test('replaces the earlier code on a resend', async () => {
 test('stores codes under a key that is not in the database, and tokens hashed', async t => {
   const {token} = await app.signIn();
   const {email, code} = await requestNewCode();
-  const otherApp = await startTestServer({
-    databaseUrl: app.databaseUrl,
-    environment: {AUTH_SECRET: 'x'.repeat(32)},
-  });
-  t.after(() => otherApp.close());
+  const otherApp = await startAppWithOtherSecret(t);
   assertError(await verifyCode(otherApp, email, code), 401, 'invalid_code');
 
   const content = JSON.stringify(await readAllRows(app.pool));
@@ -116,6 +121,18 @@ test('stores codes under a key that is not in the database, and tokens hashed', 
     assert.ok(!content.includes(Buffer.from(token, encoding).toString('hex')));
   }
   assert.ok(!content.includes(token));
+});
+
+test('keeps accounts and tokens when AUTH_SECRET changes', async t => {
+  const {email, token, userId, epoch} = await app.signIn();
+  const otherApp = await startAppWithOtherSecret(t);
+  const {body} = await otherApp.sendRequest('GET', '/account', {token});
+  for (const account of [body, await otherApp.signIn({email, isPro: false})]) {
+    assert.deepEqual(
+      [account.userId, account.epoch, account.proActive],
+      [userId, epoch, true],
+    );
+  }
 });
 
 test('expires a token after 90 days without use', async () => {
