@@ -7,6 +7,7 @@ import {
   applyDatabaseRemoval,
   applySignIn,
   applySignOut,
+  isSyncStateStale,
   selectDatabaseName,
 } from './account/account_state';
 import {LocalNotes} from './account/LocalNotes';
@@ -50,8 +51,8 @@ export const Account = LocalNotes.named('Account').actions(self => {
     async startSession({token, ...account}) {
       await self.reloadState();
       const databaseName = selectDatabaseName(self.state, account);
-      const previousOwner = self.state.owners[databaseName];
-      if (previousOwner && previousOwner.userId !== account.userId) {
+      // Sync detects this too, but does not run without Pro, and sign-out reports what is synced.
+      if (isSyncStateStale(self.state, databaseName, account)) {
         await detachDatabase(databaseName);
       }
       await self.saveSession({userId: account.userId, token}, state =>

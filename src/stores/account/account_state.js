@@ -10,8 +10,8 @@ export const INITIAL_STATE = {
   profile: null,
   databaseName: 'minuted',
   /**
-   * `{userId, email, lastNoteRowId}` by database name. `lastNoteRowId` identifies the newest note
-   * at sign-out. A database is anonymous if it is absent, or if account deletion cleared `userId`.
+   * `OWNER_FIELDS` and `lastNoteRowId`, the newest note at sign-out, by database name. A database
+   * is anonymous if it is absent, or if account deletion cleared `userId`.
    */
   owners: {},
   /** `{sourceName, targetName, afterRowId, isDismissed}`: notes that a user may move over. */
@@ -23,6 +23,7 @@ export const INITIAL_STATE = {
 };
 
 const PROFILE_FIELDS = ['userId', 'email', 'proActive', 'proExpiresAt'];
+const OWNER_FIELDS = ['userId', 'email', 'epoch'];
 
 const createDatabaseName = () => `minuted-${createId()}`;
 
@@ -45,6 +46,12 @@ export function selectDatabaseName(state, {userId, email}) {
   return (
     ownName ?? (isSelectedOwned ? createDatabaseName() : state.databaseName)
   );
+}
+
+/** True if the account of `databaseName` was deleted, or the server restored, since its sign-in. */
+export function isSyncStateStale(state, databaseName, {userId, epoch}) {
+  const owner = state.owners[databaseName];
+  return Boolean(owner) && (owner.userId !== userId || owner.epoch !== epoch);
 }
 
 function buildNoteOffers(state, targetName) {
@@ -72,7 +79,7 @@ export function applySignIn(state, account) {
     databaseName,
     owners: {
       ...state.owners,
-      [databaseName]: pick(account, ['userId', 'email']),
+      [databaseName]: pick(account, OWNER_FIELDS),
     },
     noteOffers: buildNoteOffers(state, databaseName),
   };
