@@ -78,10 +78,14 @@ export const Purchases = FeatureStore.named('Purchases')
       }
     }
 
-    function settlePurchase(submissionKey, outcome) {
+    function settlePurchase(purchase, submissionKey, outcome) {
       settledKey = submissionKey;
       self.setValues({purchase: null, outcome});
       setPurchaseExpected(false);
+      // The server has recorded the purchase. StoreKit redelivers it until it is finished.
+      if (outcome !== 'invalid') {
+        self.billing.finishPurchase(purchase).catch(noop);
+      }
     }
 
     const runOperation = flow(
@@ -186,15 +190,18 @@ export const Purchases = FeatureStore.named('Purchases')
             json: {store: purchase.store, receipt: purchase.receipt},
           });
           settlePurchase(
+            purchase,
             submissionKey,
             confirmedAccount.proActive ? null : 'notFound',
           );
-          // StoreKit redelivers an unfinished transaction at the next launch.
-          self.billing.finishPurchase(purchase).catch(noop);
           return confirmedAccount;
         } catch (error) {
           if (error.status in REFUSAL_OUTCOMES) {
-            settlePurchase(submissionKey, REFUSAL_OUTCOMES[error.status]);
+            settlePurchase(
+              purchase,
+              submissionKey,
+              REFUSAL_OUTCOMES[error.status],
+            );
           } else if (!account.proActive) {
             throw error;
           }

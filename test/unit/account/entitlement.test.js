@@ -191,16 +191,18 @@ describe('a purchase', () => {
   });
 
   test.each([
-    [400, 'invalid'],
-    [409, 'otherAccount'],
+    [400, 'invalid', 0],
+    [409, 'otherAccount', 1],
   ])(
     'is not sent again after status %i, except by Restore',
-    async (status, expectedOutcome) => {
+    async (status, expectedOutcome, expectedFinishCount) => {
+      const finishPurchase = jest.spyOn(device.billing, 'finishPurchase');
       await signIn(store, EMAIL);
       routes['POST /purchases'].mockReturnValueOnce(buildErrorResponse(status));
       await store.purchases.purchaseProduct(PRODUCT_ID);
       await enterForeground();
       expect(store.purchases.outcome).toBe(expectedOutcome);
+      expect(finishPurchase).toHaveBeenCalledTimes(expectedFinishCount);
       expect(store.account.isPro).toBe(false);
       await store.purchases.restorePurchases();
       expect(store.account.isPro).toBe(true);
