@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
+import {useState} from 'react';
 import {Button} from '../controls/button';
 import {useStore} from '../store_context';
 import {useOpenUrl} from './footer_links';
+import {LiveText} from './live_text';
 import {Notice} from './notice';
 import {PlanPicker} from './plan_picker';
 import {
@@ -35,15 +37,20 @@ const ActiveSubscription = observer(() => {
 });
 
 /** A notice whose next step is to sign in or, with a valid token, to ask the server again. */
-const AccountStep = observer(({title, message, retryLabel, failureMessage}) => {
-  const {account, toasts} = useStore();
+const AccountStep = observer(({title, message, retryLabel}) => {
+  const {account} = useStore();
   const navigation = useNavigation();
+  const [resultMessage, setResultMessage] = useState(null);
 
+  // Once Pro is active, this component is unmounted.
   async function refreshEntitlement() {
-    await account.refreshEntitlement();
-    if (!account.isPro) {
-      toasts.showToast(failureMessage);
-    }
+    setResultMessage(null);
+    const hasResponse = await account.refreshEntitlement();
+    setResultMessage(
+      hasResponse
+        ? 'No subscription was found yet.'
+        : 'Minuted could not check. Make sure that you are online, or try again later.',
+    );
   }
 
   return (
@@ -57,6 +64,11 @@ const AccountStep = observer(({title, message, retryLabel, failureMessage}) => {
         />
       ) : (
         <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+      )}
+      {account.token && resultMessage && (
+        <LiveText variant="detail" isCentered>
+          {resultMessage}
+        </LiveText>
       )}
     </>
   );
@@ -76,7 +88,6 @@ function describeUnconfirmedPurchase({token, isRefreshing}) {
     message:
       'Your subscription is paid for. Pro starts as soon as Minuted can confirm it online.',
     retryLabel: isRefreshing ? 'Confirming' : 'Try again',
-    failureMessage: 'The purchase could not be confirmed',
   };
 }
 
@@ -90,7 +101,6 @@ function getAccountStep({account, purchases}) {
       title: 'Renewal not confirmed yet',
       message: `${account.token ? 'Go online' : 'Sign in again'} so that Minuted can check whether your subscription has renewed.`,
       retryLabel: 'Try again',
-      failureMessage: 'The renewal could not be confirmed',
     };
   }
   if (!purchases.billing.isAvailable) {
@@ -100,7 +110,6 @@ function getAccountStep({account, purchases}) {
         ? `Open Minuted on iPhone or Android, sign in as ${account.email} and choose Upgrade to Pro.`
         : 'Get Pro in Minuted for iPhone or Android, then sign in here with the same email.',
       retryLabel: 'Check again',
-      failureMessage: 'No subscription was found yet',
     };
   }
   return null;

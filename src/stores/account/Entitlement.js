@@ -1,4 +1,3 @@
-import {noop} from 'es-toolkit/function/noop';
 import {reaction} from 'mobx';
 import {DAY_MS, MINUTE_MS} from '../../../common/time';
 import {createTaskQueue} from '../../utils/task_queue';
@@ -73,16 +72,18 @@ export const Entitlement = Session.volatile(() => ({isRefreshing: false}))
       const {api, databaseName, userId} = self;
       const isDatabaseOpen = () => self.root.databaseName === databaseName;
       if (userId === null || !isDatabaseOpen()) {
-        return;
+        return false;
       }
       self.setValues({isRefreshing: true});
       try {
         const account = await api.sendRequest('GET', '/account');
         saveProfile(await self.root.purchases.submitPurchase(api, account));
+        return true;
       } catch {
         if (isDatabaseOpen()) {
           self.updateUserState(userId, applyUnconfirmedExpiry);
         }
+        return false;
       } finally {
         self.setValues({isRefreshing: false});
         scheduleRefresh();
@@ -103,9 +104,9 @@ export const Entitlement = Session.volatile(() => ({isRefreshing: false}))
           () => clearTimeout(timer),
         ].forEach(cleanup => self.addCleanup(cleanup));
       },
-      /** Asks the server for the entitlement, if a user is signed in. Never rejects. */
+      /** Asks the server for the signed-in user's entitlement. Resolves to whether it answered. */
       refreshEntitlement() {
-        queuedRefresh ??= enqueueRequest(fetchEntitlement).catch(noop);
+        queuedRefresh ??= enqueueRequest(fetchEntitlement).catch(() => false);
         return queuedRefresh;
       },
     };
