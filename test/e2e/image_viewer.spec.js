@@ -3,7 +3,7 @@ import {PHONE} from '../support/chromium.js';
 import {createPhoto} from '../support/image_samples.js';
 import {buildEntries, buildImage} from '../support/records.js';
 import {expect, getButton, openAppWithRecords, test} from './support/app.js';
-import {openNewNote} from './support/editor.js';
+import {getEntryInput, openNewNote} from './support/editor.js';
 import {attachImages, expectThumbnailWidths} from './support/images.js';
 import {dragFinger} from './support/touch.js';
 
@@ -39,6 +39,10 @@ test('the viewer is operated by keyboard and returns the focus', async ({
   await expect(getViewer(page)).toHaveText('1 of 3');
   await page.keyboard.press('Escape');
   await expect(getViewer(page)).toBeHidden();
+  await expect(getEntryInput(page)).toBeFocused();
+
+  await getButton(page, 'Image 2 of 3').press('Enter');
+  await getButton(getViewer(page), 'Close').press('Enter');
   await expect(getButton(page, 'Image 2 of 3')).toBeFocused();
 });
 

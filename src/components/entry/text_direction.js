@@ -25,7 +25,9 @@ export function isInsideReversedRun(text, offset) {
   if (!next || !(nextDigit || isReversed(next))) {
     return false;
   }
-  const previous = LAST_STRONG_PATTERN.exec(text.slice(Math.max(0, offset - LOOKBEHIND_LENGTH), offset))?.[1];
+  const previous = LAST_STRONG_PATTERN.exec(
+    text.slice(Math.max(0, offset - LOOKBEHIND_LENGTH), offset),
+  )?.[1];
   return previous !== undefined && isReversed(previous);
 }
 
