@@ -84,20 +84,19 @@ h3 {
 }
 .row { margin-bottom: 10px; break-inside: avoid; }
 .row:first-of-type h2 { margin-top: 0; }
-.entry { padding-left: ${gutterWidth}px; }
+.entry { padding-left: ${gutterWidth}px; white-space: pre-wrap; overflow-wrap: break-word; tab-size: 4; }
 .time {
   float: left; margin: 1px 0 -1px -${gutterWidth}px; white-space: nowrap;
   font-family: ${getCssFontFamily(theme.timeFont)}; font-size: ${LAYOUT.timeFontSize}px;
   font-variant-numeric: tabular-nums; color: ${theme.secondaryText};
 }
-.entry p { white-space: pre-wrap; overflow-wrap: break-word; tab-size: 4; }
 a { color: ${theme.accent}; text-underline-offset: 3px; }
 .tag {
   margin: 0 -0.5px; padding: 1px 3px; border-radius: 6px;
   background: ${theme.chipBackground}; color: ${theme.chipText};
   -webkit-box-decoration-break: clone; box-decoration-break: clone;
 }
-.photos { display: flex; flex-wrap: wrap; align-items: flex-start; gap: ${LAYOUT.photoGap}px; padding: 6px 0 4px; break-inside: avoid; }
+.photos { display: flex; flex-wrap: wrap; align-items: flex-start; gap: ${LAYOUT.photoGap}px; margin-left: ${gutterWidth}px; padding: 6px 0 4px; break-inside: avoid; }
 .photos * { max-width: 100%; border-radius: ${LAYOUT.photoRadius}px; background: ${theme.surface}; }
 .photos img { display: block; height: auto; }
 .missing { display: grid; place-items: center; overflow: hidden; text-align: center; font-size: 13px; line-height: 18px; color: ${theme.secondaryText}; }

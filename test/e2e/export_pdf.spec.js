@@ -131,13 +131,16 @@ test('keeps scripts, indentation, markup and a 10,000-character word whole', asy
 });
 
 test('labels a photo whose file is missing', async ({page}) => {
-  const {images} = await openNote(page, ['Scan'], {photoIndexes: [0]});
+  const {images} = await openNote(page, [''], {photoIndexes: [0]});
   await page.evaluate(
     path => globalThis.minuted.store.repository.imageFiles.removeImages([path]),
     images[0].localPath,
   );
   await openExportSheet(page);
-  expect((await exportPdf(page)).lines).toContain('Photo not available');
+  expect((await exportPdf(page)).lines.slice(1, 3)).toEqual([
+    '09:00',
+    'Photo not available',
+  ]);
 });
 
 test.describe('in a US browser without page margin boxes', () => {
