@@ -13,6 +13,7 @@ export function ScreenHeader({title, left = <BackButton />, right, children}) {
       {title && (
         <AppText
           role="heading"
+          aria-level={1}
           variant="heading"
           numberOfLines={1}
           maxFontSizeMultiplier={1.5}

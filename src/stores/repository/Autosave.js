@@ -1,13 +1,15 @@
 import {observable, runInAction} from 'mobx';
 import {RECORD_TABLES} from '../../database/local_writes';
 
-// Below the 300 ms bound, which leaves room for a late timer.
-const AUTOSAVE_DELAY_MS = 250;
+// Their sum stays below the 300 ms bound, which leaves room for a late timer.
+const AUTOSAVE_DELAY_MS = 240;
+const WRITE_DEADLINE_MS = 40;
 const RETRY_DELAY_MS = 1000;
 
 /**
  * Holds the latest unsaved version of each record and passes them to `writeChanges`, one call
- * at a time. A record stays pending until a write that contains it succeeds.
+ * at a time. A record stays pending until a write that contains it succeeds. `onOverdue` is
+ * called when a write fails or waits behind other database work.
  */
 export class Autosave {
   #pendingRecords = new Map();
@@ -15,8 +17,10 @@ export class Autosave {
   #lastWrite = Promise.resolve(true);
   #timer = null;
   #writeChanges;
+  #onOverdue;
 
-  constructor(writeChanges) {
+  constructor({writeChanges, onOverdue}) {
+    this.#onOverdue = onOverdue;
     this.#writeChanges = writeChanges;
   }
 
@@ -54,7 +58,17 @@ export class Autosave {
   flush() {
     clearTimeout(this.#timer);
     this.#timer = null;
-    this.#lastWrite = this.#lastWrite.then(() => this.#writePendingChanges());
+    const deadlineTimer =
+      this.pendingCount > 0
+        ? setTimeout(this.#onOverdue, WRITE_DEADLINE_MS)
+        : null;
+    this.#lastWrite = this.#lastWrite.then(async () => {
+      const isSaved = await this.#writePendingChanges();
+      if (isSaved) {
+        clearTimeout(deadlineTimer);
+      }
+      return isSaved;
+    });
     return this.#lastWrite;
   }
 

@@ -23,10 +23,11 @@ export class RecoveryLog {
 
   /** Replaces the log of this instance with `changes`; null removes it. */
   writeChanges(changes) {
-    this.#storage.removeItem(this.#ownKey);
     this.#isWritten = changes !== null;
     try {
-      if (changes !== null) {
+      if (changes === null) {
+        this.#storage.removeItem(this.#ownKey);
+      } else {
         this.#storage.setItem(this.#ownKey, JSON.stringify(changes));
       }
     } catch {

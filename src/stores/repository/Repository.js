@@ -42,9 +42,11 @@ export class Repository {
   #subscriptions = [];
   #recoveryLog = null;
   #databaseName = null;
-  #autosave = new Autosave((changes, acknowledgeWrite) =>
-    this.#writePendingChanges(changes, acknowledgeWrite),
-  );
+  #autosave = new Autosave({
+    writeChanges: (changes, acknowledgeWrite) =>
+      this.#writePendingChanges(changes, acknowledgeWrite),
+    onOverdue: () => this.#writeRecoveryLog(),
+  });
 
   constructor(services) {
     this.#services = services;

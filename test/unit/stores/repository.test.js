@@ -123,12 +123,18 @@ describe('autosave', () => {
     expect(await readTexts()).toEqual(['kept', 'second']);
   });
 
-  test('replays at start what a closed instance could not write', async () => {
+  test.each([
+    ['went to the background', () => services.lifecycle.emit('background')],
+    [
+      'waited 300 ms for the database',
+      () => jest.advanceTimersByTimeAsync(300),
+    ],
+  ])('replays the changes of an instance that %s', async (_name, trigger) => {
     jest
       .spyOn(database, 'executeBatch')
       .mockReturnValueOnce(new Promise(() => {}));
     repository.queueChanges(buildEdit('unsaved'));
-    services.lifecycle.emit('background');
+    await trigger();
     await jest.advanceTimersByTimeAsync(0);
     expect(await readTexts()).toEqual(['first #Bug', 'second']);
     await device.openRepository();
