@@ -49,7 +49,7 @@ export const LineReport = observer(({importer}) => {
             {source.titleLines.length > 0 && (
               <SwitchCell
                 label="Import titles as entries"
-                description={`${formatCount(source.titleLines.length, 'title line')} without a time`}
+                description={`${formatCount(source.titleLines.length, 'line')} of titles and properties`}
                 isOn={importer.includeTitles}
                 onChange={importer.setIncludeTitles}
               />

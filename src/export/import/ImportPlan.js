@@ -11,9 +11,9 @@ function isMergedUpward(entry, row, upper) {
   if (row?.deletionReason === 'merge') {
     return !upper?.takesFileText || upper.resultText.includes(entry.text);
   }
-  // The tombstone of a merge is purged after 30 days, which leaves only the joined text.
+  // The tombstone of a merge can be purged or erased, which leaves only the joined text.
   return (
-    !row &&
+    (!row || row.deletionReason === 'permanent') &&
     entry.text !== '' &&
     Boolean(upper?.resultText.includes(joinTexts(upper.fileText, entry.text)))
   );

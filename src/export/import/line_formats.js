@@ -93,16 +93,21 @@ function getZoneOffset([, utc, sign, hours, minutes]) {
   return utc ? 0 : undefined;
 }
 
+// jrnl prints `| ` before each body line. A table row also ends with a bar.
+const JRNL_INDENT_PATTERN = /^\|(?:$| (?!.*\|$))/;
+
 const createJrnlBodyToken = text => ({
   text,
   hasUnreadableDate: JRNL_DATE_SHAPE.test(text),
 });
 
-/** Parses `[2027-01-07 09:15] text`, or with `allowsBareDate` the bracketless form of jrnl 1. */
+/** Parses `[2027-01-07 09:15] text`, or with `allowsBareDate` the form that jrnl prints. */
 export function parseJrnlLine(line, {parseDate, allowsBareDate}) {
   const [prefix, bracket, dateText] = JRNL_DATE_PATTERN.exec(line) ?? [];
   if (!prefix || !(bracket || allowsBareDate)) {
-    return createJrnlBodyToken(line);
+    return createJrnlBodyToken(
+      allowsBareDate ? line.replace(JRNL_INDENT_PATTERN, '') : line,
+    );
   }
   const date = parseDate(dateText);
   const rest = line.slice(prefix.length);
@@ -124,7 +129,10 @@ export function parseJrnlLine(line, {parseDate, allowsBareDate}) {
 }
 
 const MARKDOWN_PREFIX_PATTERN =
-  /^(\s*)(?:(#{1,6})\s+|([-*+•–—]|\d{1,3}[.)])(?:\s+|$))?(\[[^\]\d]\]\s+)?(\*{1,2}|_{1,2}|`|\[|\()?/;
+  /^(\s*)(?:([-*+•–—]|\d{1,3}[.)])(?:\s+|$))?(?:(#{1,6})\s+)?((?:\[[^\]\d]\]|TODO|DOING|DONE|LATER|NOW)\s+)?(\*{1,2}|_{1,2}|==|`|\[|\()?/;
+// Logseq writes these lines itself and never displays them.
+const LOGSEQ_PROPERTY_PATTERN =
+  /^\s*(?:(?:id|collapsed|heading|background-color|logseq\.[\w.-]+):: |:LOGBOOK:$|CLOCK: \[|:END:$)/;
 const CLOSING_MARKERS = {'[': ']', '(': ')'};
 const RANGE_SEPARATOR_PATTERN = /^\s?[-–—]\s?/;
 
@@ -141,20 +149,22 @@ function getRangeStartTime(start, end) {
 
 /** Parses `- 09:15 text`. The marker is optional, and the time may be emphasized or a range. */
 export function parseMarkdownLine(line) {
-  const [prefix, indent, heading, bullet, checkbox = '', marker = ''] =
+  const [prefix, indent, bullet, heading, checkbox = '', marker = ''] =
     MARKDOWN_PREFIX_PATTERN.exec(line);
   const content = line.slice(prefix.length - checkbox.length - marker.length);
   const time = matchTimeWord(line.slice(prefix.length));
   if (!time?.isValid) {
     // Nested and numbered items keep their markers, which carry structure.
-    const omitsMarker =
-      heading || (bullet?.length === 1 && (!indent || !content));
+    const omitsMarker = bullet
+      ? bullet.length === 1 && (!indent || !content)
+      : heading;
+    // Outside a heading, a link to a day is navigation.
+    const markupPattern = heading ? /[*[\]]/g : /\*/g;
     return {
       text: omitsMarker ? content : line.replace(/^\s*[-*_=]{3,}$/, ''),
-      date: bullet
-        ? null
-        : parseDateLine(content.replace(/^\*{1,2}|\*{1,2}$/g, '')),
-      isHeading: Boolean(heading),
+      date: bullet ? null : parseDateLine(content.replace(markupPattern, '')),
+      headingLevel: bullet ? undefined : heading?.length,
+      isTitle: LOGSEQ_PROPERTY_PATTERN.test(line),
       isListItem: Boolean(bullet),
     };
   }
@@ -165,7 +175,7 @@ export function parseMarkdownLine(line) {
     return {timeMs: getRangeStartTime(time, end), text: content};
   }
   const closingMarker = CLOSING_MARKERS[marker] ?? marker;
-  const rest = time.rest.replace(/^:/, '');
+  const rest = time.rest.replace(/^[:：]/, '');
   const isMarkerClosed = rest.startsWith(closingMarker);
   const text = rest
     .slice(isMarkerClosed ? closingMarker.length : 0)

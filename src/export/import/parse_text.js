@@ -9,25 +9,42 @@ import {
 } from './dates';
 import {isTimed, tokenizeText} from './tokenize_text';
 
-/** Returns the date of a daily note whose file name has none: from `date:` or from its title. */
-function findTitleDate(tokens) {
-  return tokens
-    .filter(
-      ({isTitle, isHeading, text}) =>
-        isTitle && (isHeading || /^date:/i.test(text)),
-    )
-    .map(token => ({
-      date: findDate(token.text),
-      lineNumber: token.line.lineNumber,
-    }))
-    .find(({date}) => date);
+/** Returns the date in the `date:` property of the front matter. */
+function findPropertyDate(tokens) {
+  const token = tokens.find(
+    ({isTitle, text}) => isTitle && /^date:/i.test(text),
+  );
+  const date = token && findDate(token.text);
+  return date && {date, lineNumber: token.line.lineNumber};
+}
+
+/**
+ * Sets `date` on headings that hold more than a date, such as `## 2027-01-08 Standup`: on those
+ * above the content, and on later ones at a level where headings are dates.
+ */
+function assignHeadingDates(tokens, propertyDate) {
+  const datedLevels = new Set();
+  for (const token of tokens.filter(({headingLevel}) => headingLevel)) {
+    const {headingLevel, isTitle, text} = token;
+    const canStartDay =
+      datedLevels.has(headingLevel) ||
+      (isTitle && (headingLevel > 1 || !propertyDate));
+    const date = canStartDay && !token.date && findDate(text);
+    if (date) {
+      Object.assign(token, {date, hasTextAfterDate: true, isTitle: true});
+    }
+    if (token.date) {
+      datedLevels.add(headingLevel);
+    }
+  }
 }
 
 /**
  * Splits `tokens` into `{days, dateText, lineNumber, tokens}` at each date, where `days` are the
  * possible meanings of `dateText`. Tokens above the first date join the first section.
  */
-function splitAtDates(tokens, titleDate) {
+function splitAtDates(tokens, propertyDate) {
+  assignHeadingDates(tokens, propertyDate);
   const orders = inferFieldOrders(
     tokens.map(token => token.date).filter(Boolean),
   );
@@ -42,8 +59,8 @@ function splitAtDates(tokens, titleDate) {
       tokens: [],
     });
   }
-  if (titleDate) {
-    startSection(titleDate);
+  if (propertyDate) {
+    startSection(propertyDate);
   }
   const leadingTokens = [];
   for (const token of tokens) {
@@ -83,7 +100,7 @@ function buildNamedSection(tokens, nameDate) {
     }
     if (
       token.date &&
-      (token.isHeading || token.isTitle) &&
+      (token.headingLevel || token.isTitle) &&
       section.days.length > 0
     ) {
       const days = intersection(
@@ -152,29 +169,38 @@ function appendSection(
         text,
         wallClockMs: midnightMs + (timeToken?.timeMs ?? 0),
         tzOffsetMin: timeToken?.tzOffsetMin,
+        hasTime: Boolean(timeToken),
+        // The body of a jrnl entry belongs to its time; a Markdown line is only near one.
+        hasStableTime: isTimed(token) || result.format === 'jrnl',
       });
     }
   });
 }
 
 /**
- * Parses the non-blank `lines` of a text file into `entries` of `{text, wallClockMs, tzOffsetMin}`.
- * Every line becomes an entry, gives entries their date or time, or is listed in `titleLines` or
- * `emptyLines`. `nameDate` is `{days, dateText}` if `fileName` contains a date.
+ * Parses the non-blank `lines` of a text file into `entries` of `{text, wallClockMs, tzOffsetMin,
+ * hasTime, hasStableTime}`. Every line becomes an entry, gives entries their date or time, or is
+ * listed in `titleLines` or `emptyLines`. `nameDate` is `{days, dateText}` if `fileName` contains
+ * a date.
  */
 export async function parseText(
   lines,
   {fileName, nameDate, includeTitles, task},
 ) {
-  const {format, tokens} = await tokenizeText(lines, fileName, task);
+  const {format, resultsHeader, tokens} = await tokenizeText(lines, {
+    fileName,
+    nameDate,
+    task,
+  });
   tokens.forEach(checkToken);
   const isMarkdown = format === 'markdown';
   const sections =
     isMarkdown && nameDate
       ? [buildNamedSection(tokens, nameDate)]
-      : splitAtDates(tokens, isMarkdown && findTitleDate(tokens));
+      : splitAtDates(tokens, isMarkdown && findPropertyDate(tokens));
   const result = {
     format,
+    resultsHeader,
     entries: [],
     titleLines: [],
     emptyLines: [],

@@ -1,36 +1,19 @@
-import {chunk} from 'es-toolkit/array/chunk';
+import {partition} from 'es-toolkit/array/partition';
 import {uniq} from 'es-toolkit/array/uniq';
 import {memoize} from 'es-toolkit/function/memoize';
 import {sumBy} from 'es-toolkit/math/sumBy';
-import {DAY_MS, getDay, getDayNumber, MINUTE_MS} from '../../../common/time';
-import {readEntriesOfDays} from '../../database/backup';
-import {
-  compareEntries,
-  createAppendedSortKey,
-  createSortKeys,
-} from '../../utils/sort_keys';
+import {DAY_MS, MINUTE_MS} from '../../../common/time';
+import {createAppendedSortKey, createSortKeys} from '../../utils/sort_keys';
 import {getNoteTitle} from '../backup/format';
 import {deriveId} from './derive_id';
 import {ImportPlan} from './ImportPlan';
+import {getContentKey, matchRows, readCandidateRows} from './match_rows';
 import {readTextFiles} from './read_text_files';
-import {readStoredRows} from './stored_rows';
 
-const DAYS_PER_QUERY = 20;
 // Leaves room for sort keys above an entry that is dated before 1970.
 const MIN_SORT_TIME = DAY_MS;
 // A text file does not say when a line was edited, so any other version of it counts as newer.
 const UNKNOWN_UPDATE_TIME = 0;
-
-// Editors and messengers change the kind of spaces and the composition of accents.
-const normalizeText = text =>
-  text
-    .trim()
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .normalize();
-
-/** Identifies a line by what every text format keeps: its wall-clock minute and its text. */
-const getContentKey = ({createdAt, tzOffsetMin, text}) =>
-  `${Math.floor(createdAt / MINUTE_MS) + tzOffsetMin} ${normalizeText(text)}`;
 
 /** Returns a function from a wall-clock time to the offset that the device's zone had then. */
 function createOffsetResolver(getTzOffsetMin) {
@@ -44,14 +27,34 @@ function createOffsetResolver(getTzOffsetMin) {
   };
 }
 
-/** Ids derive from content, so a second import recognizes an entry that was edited since. */
-async function buildEntries(document, resolveOffset, task) {
+/** Returns the id of the note of `document`, if that does not depend on its first line. */
+function deriveNoteId({format, fileName, resultsHeader, entries}) {
+  if (resultsHeader) {
+    return deriveId(`results ${resultsHeader.title}`);
+  }
+  if (format === 'markdown') {
+    // A second download of a file gets a number.
+    const baseName = fileName.replace(/( ?\(\d+\))?\.\w+$/, '').normalize();
+    const firstDayNumber = Math.floor(entries[0]?.wallClockMs / DAY_MS);
+    return deriveId(`file ${firstDayNumber} ${baseName}`);
+  }
+}
+
+/**
+ * Resolves to `{entries, noteId, hasSeveralNotes}`. Ids derive from content, so a second import
+ * recognizes an entry that was edited since.
+ */
+async function buildFileContent(document, resolveOffset, task) {
+  const noteId = deriveNoteId(document);
   const occurrenceCounts = new Map();
   const entries = [];
-  await task.forEach(document.entries, ({text, wallClockMs, ...line}) => {
+  await task.forEach(document.entries, line => {
+    const {text, wallClockMs, hasTime, hasStableTime} = line;
     const tzOffsetMin = line.tzOffsetMin ?? resolveOffset(wallClockMs);
     const createdAt = wallClockMs - tzOffsetMin * MINUTE_MS;
-    const contentKey = getContentKey({createdAt, tzOffsetMin, text});
+    // Without any time, equal lines of two files are no sign that they are the same entry.
+    const scope = hasTime || hasStableTime ? '' : `${noteId} `;
+    const contentKey = scope + getContentKey({createdAt, tzOffsetMin, text});
     const occurrence = (occurrenceCounts.get(contentKey) ?? 0) + 1;
     occurrenceCounts.set(contentKey, occurrence);
     entries.push({
@@ -62,36 +65,19 @@ async function buildEntries(document, resolveOffset, task) {
       updatedAt: UNKNOWN_UPDATE_TIME,
       contentKey,
       occurrence,
+      hasStableTime,
     });
   });
-  return entries;
-}
-
-/** Reads a map from content keys to the live entries that have them, on the days of `entries`. */
-async function readRowsByContent(database, entries, task) {
-  const days = uniq(entries.map(getDayNumber)).map(dayNumber =>
-    getDay({createdAt: dayNumber * DAY_MS, tzOffsetMin: 0}),
-  );
-  const rowsByContent = new Map();
-  for (const page of chunk(days, DAYS_PER_QUERY)) {
-    for (const row of (await readEntriesOfDays(database, page)).sort(
-      compareEntries,
-    )) {
-      const key = getContentKey(row);
-      if (!rowsByContent.has(key)) {
-        rowsByContent.set(key, []);
-      }
-      rowsByContent.get(key).push(row);
-    }
-    await task.advance();
-  }
-  return rowsByContent;
+  return {
+    entries,
+    noteId: noteId ?? deriveId(`note ${entries[0]?.id}`),
+    hasSeveralNotes: document.resultsHeader?.hasSeveralNotes,
+  };
 }
 
 /** Positions `entries` between the stored entries `previous` and `next`; either may be absent. */
-function positionRun(entries, previous, next) {
-  const noteId =
-    (previous ?? next)?.noteId ?? deriveId(`note ${entries[0].id}`);
+function positionRun(entries, {previous, next, defaultNoteId}) {
+  const noteId = (previous ?? next)?.noteId ?? defaultNoteId;
   let lowerKey = previous?.sortKey ?? null;
   const sortKeys =
     next?.noteId === noteId && next.sortKey > (lowerKey ?? '')
@@ -108,14 +94,22 @@ function positionRun(entries, previous, next) {
   );
 }
 
-/** Sets `noteId` and `sortKey`, so that new lines join the note that has the file's other lines. */
-function positionEntries(entries, findStoredEntry) {
+/**
+ * Sets `noteId` and `sortKey`, so that new lines join the note that has the file's other lines.
+ * Results from several notes get a note of their own, because a neighbouring line is unrelated.
+ */
+function positionEntries({entries, noteId, hasSeveralNotes}, findStoredEntry) {
   let previous;
   let runStart = 0;
   for (let index = 0; index <= entries.length; index++) {
-    const next = entries[index] && findStoredEntry(entries[index]);
+    const stored = entries[index] && findStoredEntry(entries[index]);
+    const next = hasSeveralNotes && stored?.noteId !== noteId ? null : stored;
     if ((next || index === entries.length) && runStart < index) {
-      positionRun(entries.slice(runStart, index), previous, next);
+      positionRun(entries.slice(runStart, index), {
+        previous,
+        next,
+        defaultNoteId: noteId,
+      });
     }
     if (next) {
       Object.assign(entries[index], {
@@ -149,50 +143,48 @@ export async function planTextImport(
   {repository, getTzOffsetMin, includeTitles, task},
 ) {
   const documents = await readTextFiles(files, {includeTitles, task});
-  const {database} = repository;
 
   task.startPhase(
     'Comparing with your notes',
     3 * sumBy(documents, document => document.entries.length),
   );
   const resolveOffset = createOffsetResolver(getTzOffsetMin);
-  const entryLists = [];
-  for (const document of documents) {
-    entryLists.push(await buildEntries(document, resolveOffset, task));
+  const contents = [];
+  // Whole notes come first, so that an export of results does not take lines from them.
+  for (const document of partition(
+    documents,
+    ({resultsHeader}) => !resultsHeader,
+  ).flat()) {
+    contents.push(await buildFileContent(document, resolveOffset, task));
   }
-  const rowsById = await readStoredRows(
-    database,
-    'entries',
-    entryLists.flat(),
+  const candidateRows = await readCandidateRows(
+    repository.database,
+    contents.flatMap(content => content.entries),
     task,
   );
-  const rowsByContent = await readRowsByContent(
-    database,
-    entryLists.flat(),
-    task,
-  );
-  const plannedEntries = new Map();
-  const findDuplicate = entry =>
-    plannedEntries.get(entry.id) ??
-    rowsByContent.get(entry.contentKey)?.[entry.occurrence - 1];
+  const {rowsById} = candidateRows;
 
   const plan = new ImportPlan();
-  for (const entries of entryLists) {
-    const title = getNoteTitle(entries);
+  const plannedEntries = new Map();
+  for (const content of contents) {
+    const title = getNoteTitle(content.entries);
+    const matches = matchRows(content, candidateRows);
+    const findDuplicate = entry =>
+      plannedEntries.get(entry.id) ?? matches.get(entry);
     positionEntries(
-      entries,
+      content,
       entry => findDuplicate(entry) ?? rowsById.get(entry.id),
     );
     plan.startNote();
-    await task.forEach(entries, entry => {
+    await task.forEach(content.entries, entry => {
       if (findDuplicate(entry)) {
         plan.addDuplicate();
         return;
       }
-      const {noteId: id, createdAt, updatedAt} = entry;
-      plan.addEntry(entry, rowsById.get(entry.id), {
-        note: {record: {id, createdAt, updatedAt}, title},
-      });
+      const row = rowsById.get(entry.id);
+      const {createdAt, updatedAt} = entry;
+      const record = {id: (row ?? entry).noteId, createdAt, updatedAt};
+      plan.addEntry(entry, row, {note: {record, title}});
       plannedEntries.set(entry.id, entry);
     });
   }
