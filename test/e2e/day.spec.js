@@ -8,6 +8,7 @@ import {
   test,
 } from './support/app.js';
 import {getEntryRow} from './support/editor.js';
+import {exportText, getRadio, openExportSheet} from './support/export.js';
 import {expectResultRows, getResultRow} from './support/results.js';
 
 const buildNote = textsByTime =>
@@ -51,6 +52,23 @@ test('shows the day of a date heading across notes, with the gaps', async ({
   await expect(getEntryRow(page, 'first day back')).toBeInViewport();
   await page.goBack();
   await expectResultRows(page, ['21:00first day backJournal']);
+});
+
+test('exports the day that is shown, without the Link format', async ({
+  page,
+}) => {
+  await openAppWithRecords(page, {entries}, '/days/2027-01-04');
+  await getButton(page, 'Next day').click();
+  await getResultRow(page, 'coffee').waitFor();
+  await openExportSheet(page);
+  await expect(getRadio(page, 'Link')).toHaveCount(0);
+  expect((await exportText(page)).text.split('\n').filter(Boolean)).toEqual([
+    'Thursday, 7 January 2027 (3 entries from 2 notes)',
+    'Thursday, 7 January 2027',
+    '06:10  coffee',
+    '06:22  Standup',
+    '08:35  report sent',
+  ]);
 });
 
 test('changes the day by keyboard', async ({page}) => {

@@ -1,4 +1,5 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
+import {mockShareSheet} from 'react-native-share';
 import {DAY_MS, MINUTE_MS} from '../../common/time';
 import {readRowTexts, typeText} from '../support/native_editor';
 import {BASE_TIME, buildEntries} from '../support/records';
@@ -116,5 +117,18 @@ test('shows a day with its gaps, and moves to other days', async () => {
   const [firstRow] = screen.getAllByTestId('result-row');
   expect(within(firstRow).getByTestId('entry-text')).toHaveTextContent(
     'Standup',
+  );
+});
+
+test('shares a day from all notes as text', async () => {
+  await renderSeededApp();
+  await pressButton('Search');
+  await pressButton('Browse by day');
+  await pressButton('Export');
+  await screen.findByTestId('export-preview');
+  await pressElement(screen.getByRole('radio', {name: 'Text'}));
+  await pressElement(screen.getByTestId('export-submit'));
+  expect(mockShareSheet.mock.lastCall[0].message).toContain(
+    '08:00  Standup\n08:40  call dentist\n09:00  crash #Bug',
   );
 });
