@@ -15,6 +15,7 @@ import {createStylesHook} from '../theme/theme';
 import {Introduction} from './introduction';
 import {formatContentCounts, formatNumber} from './labels';
 import {LineReport} from './line_report';
+import {useAnnouncement} from './use_announcement';
 
 const SAMPLE_NOTE_COUNT = 3;
 const SAMPLE_LINE_COUNT = 3;
@@ -50,15 +51,15 @@ export const ImportPreview = observer(({importer}) => {
   const {plan, source} = importer.preview;
   const notes = [...plan.notes.values()];
   const hasChanges = notes.length > 0;
+  const title = hasChanges
+    ? `${formatContentCounts(plan)} to import`
+    : 'Nothing new to import';
+  useAnnouncement([title]);
   return (
     <>
       <Introduction
         icon={hasChanges ? FileSearch : CircleCheck}
-        title={
-          hasChanges
-            ? `${formatContentCounts(plan)} to import`
-            : 'Nothing new to import'
-        }
+        title={title}
         message={describeSource(source, importer.files, clock)}
       />
       <SectionLabel>Entries found</SectionLabel>

@@ -5,6 +5,7 @@ import {formatCount} from '../../../common/plural';
 import {Button} from '../controls/button';
 import {Introduction} from './introduction';
 import {formatContentCounts} from './labels';
+import {useAnnouncement} from './use_announcement';
 
 function describeResult(result) {
   const contents = formatContentCounts(result);
@@ -28,8 +29,10 @@ function describeResult(result) {
 
 export function ImportResult({result, onRestart}) {
   const navigation = useNavigation();
+  const description = describeResult(result);
+  useAnnouncement([description.title, description.message]);
   return (
-    <Introduction {...describeResult(result)}>
+    <Introduction {...description}>
       <Button label="Show notes" onPress={() => navigation.popToTop()} />
       <Button
         variant="secondary"

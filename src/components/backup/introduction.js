@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {AppText} from '../app_text';
 import {Icon} from '../icon';
 import {createStylesHook} from '../theme/theme';
@@ -8,7 +8,7 @@ export function Introduction({icon, title, message, children}) {
   const styles = useStyles();
   return (
     <View style={styles.column}>
-      <View aria-live="polite" style={styles.header}>
+      <View aria-live={Platform.select({web: 'polite'})} style={styles.header}>
         <View style={styles.illustration}>
           <Icon icon={icon} color="chipText" size={28} />
         </View>

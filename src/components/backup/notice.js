@@ -5,10 +5,12 @@ import {AppText} from '../app_text';
 import {Icon} from '../icon';
 import {RADIUS} from '../theme/metrics';
 import {createStylesHook} from '../theme/theme';
+import {useAnnouncement} from './use_announcement';
 
 /** The outcome of a backup or an import. Falsy `paragraphs` are left out. */
 export function Notice({isError, title, paragraphs}) {
   const styles = useStyles();
+  useAnnouncement([title, ...paragraphs]);
   return (
     <View
       accessible
