@@ -1,8 +1,26 @@
 import {getDocumentAsync} from 'expo-document-picker';
-import {File, FileMode} from 'expo-file-system';
+import {File, FileMode, Paths} from 'expo-file-system';
+import {Platform} from 'react-native';
+import {createId} from '../utils/ids';
 
-function wrapAsset({name, uri}) {
-  const file = new File(uri);
+const getTemporaryFile = () => new File(Paths.cache, `${createId()}.tmp`);
+
+function deleteFile(file) {
+  if (file.exists) {
+    file.delete();
+  }
+}
+
+function runWithHandle(file, mode, action) {
+  const handle = file.open(mode);
+  try {
+    return action(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+function wrapCopy(name, file) {
   return {
     name,
     size: file.size,
@@ -10,21 +28,27 @@ function wrapAsset({name, uri}) {
       if (length === 0) {
         return new Uint8Array();
       }
-      const handle = file.open(FileMode.ReadOnly);
-      try {
+      return runWithHandle(file, FileMode.ReadOnly, handle => {
         handle.offset = offset;
         return handle.readBytes(length);
-      } finally {
-        handle.close();
-      }
+      });
     },
-    /** Deletes the picker's copy in the cache directory. */
-    release() {
-      if (file.exists) {
-        file.delete();
-      }
-    },
+    release: () => deleteFile(file),
   };
+}
+
+/** Copies `assets` to the cache directory, because a content URI may not allow random access. */
+async function copyAssets(assets) {
+  const copies = assets.map(getTemporaryFile);
+  try {
+    for (const [index, {uri}] of assets.entries()) {
+      await new File(uri).copy(copies[index]);
+    }
+  } catch (error) {
+    copies.forEach(deleteFile);
+    throw error;
+  }
+  return copies;
 }
 
 /**
@@ -32,13 +56,29 @@ function wrapAsset({name, uri}) {
  * files, which are none if the user cancels.
  */
 export async function pickFiles() {
+  // Android's picker copies on the main thread, which a large backup would block for too long.
+  const copyToCacheDirectory = Platform.OS !== 'android';
   // No type filter, because Android providers report Markdown under various MIME types.
-  const {assets} = await getDocumentAsync({
-    multiple: true,
-    copyToCacheDirectory: true,
-  });
-  return (assets ?? []).map(wrapAsset);
+  const result = await getDocumentAsync({multiple: true, copyToCacheDirectory});
+  const assets = result.assets ?? [];
+  const copies = copyToCacheDirectory
+    ? assets.map(({uri}) => new File(uri))
+    : await copyAssets(assets);
+  return assets.map(({name}, index) => wrapCopy(name, copies[index]));
 }
 
 /** Phones receive files through the picker only. */
 export const subscribeToDrops = () => () => {};
+
+/** Collects a file that is too large for memory. `close()` resolves to it, for `shareFiles`. */
+export function createFileWriter({name, mimeType}) {
+  const file = getTemporaryFile();
+  file.create();
+  return {
+    // On a full iOS disk a handle throws, whereas an appending `File.write` raises an NSException.
+    appendBytes: bytes =>
+      runWithHandle(file, FileMode.Append, handle => handle.writeBytes(bytes)),
+    close: async () => ({name, mimeType, uri: file.uri}),
+    discard: () => deleteFile(file),
+  };
+}

@@ -25,3 +25,22 @@ export function subscribeToDrops(listener) {
   window.addEventListener('drop', handleDrop, options);
   return () => controller.abort();
 }
+
+export function createFileWriter({name, mimeType}) {
+  // Browsers move blob data out of the JavaScript heap, and to disk when it is large.
+  const blobs = [];
+  return {
+    appendBytes(bytes) {
+      blobs.push(new Blob([bytes]));
+    },
+    async close() {
+      const content = new Blob(blobs);
+      // A blob past the browser's storage limit is created without an error, but cannot be read.
+      await content.slice(-1).arrayBuffer();
+      return {name, mimeType, content};
+    },
+    discard() {
+      blobs.length = 0;
+    },
+  };
+}

@@ -27,7 +27,7 @@ export const Backup = TaskStore.named('Backup')
       task.startPhase('Reading your notes', 0, 0);
       const {writeBackup} = await import('./transfer_chunk');
       const fileName = `Minuted backup ${self.root.clock.today}.zip`;
-      const writer = self.services.share.createFileWriter({
+      const writer = self.services.documents.createFileWriter({
         name: fileName,
         mimeType: 'application/zip',
       });
@@ -37,7 +37,7 @@ export const Backup = TaskStore.named('Backup')
           writer.appendBytes,
           task,
         );
-        return {file: writer.close(), result: {...result, fileName}};
+        return {file: await writer.close(), result: {...result, fileName}};
       } catch (error) {
         writer.discard();
         throw error;

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {mockPickFiles} from 'expo-document-picker';
-import {File} from 'expo-file-system';
+import {File, Paths} from 'expo-file-system';
+import {AccessibilityInfo} from 'react-native';
 import {mockShareSheet} from 'react-native-share';
 import {readNoteEntries} from '../../src/database/entries';
 import {createId} from '../../src/utils/ids';
@@ -12,6 +13,9 @@ let entries, image;
 
 const readEntries = store =>
   readNoteEntries(store.repository.database, entries[0].noteId);
+
+const getLastAnnouncement = () =>
+  AccessibilityInfo.announceForAccessibility.mock.lastCall[0];
 
 beforeEach(async () => {
   entries = buildEntries(['Standup', 'whiteboard']);
@@ -25,6 +29,7 @@ test('shares a backup that brings back a note deleted for good', async () => {
   await pressButton('Back up to a file');
   await pressButton('Back up now');
   await screen.findByText('Backup created');
+  expect(getLastAnnouncement()).toContain('Backup created');
   const [{urls, type}] = mockShareSheet.mock.lastCall;
   const backupFile = new File(urls[0]);
   expect([backupFile.name, type]).toEqual([
@@ -47,11 +52,13 @@ test('shares a backup that brings back a note deleted for good', async () => {
 
   await pressButton('Back');
   await pressButton('Import');
-  const [copy] = mockPickFiles({[backupFile.name]: await backupFile.bytes()});
+  mockPickFiles({[backupFile.name]: await backupFile.bytes()});
   await pressButton('Choose files');
   await screen.findByText('2 entries and 1 image to import');
+  expect(getLastAnnouncement()).toContain('to import');
   await pressButton('Import');
   await screen.findByText('Import complete');
+  expect(getLastAnnouncement()).toContain('Import complete');
   expect(await readEntries(store)).toMatchObject([
     entries[0],
     {...entries[1], images: [image]},
@@ -59,7 +66,7 @@ test('shares a backup that brings back a note deleted for good', async () => {
   expect(
     await store.repository.imageFiles.readImage(image.localPath),
   ).toHaveLength(image.bytes);
-  expect(new File(copy.uri).exists).toBe(false);
+  expect(Paths.cache.list().map(({name}) => name)).toEqual(['exports']);
 });
 
 test('does not count a backup whose share sheet was dismissed', async () => {
@@ -84,6 +91,7 @@ test('stays on the first step if the picker is cancelled or a file is refused', 
   expect(
     await screen.findByText('This file has no entries in it.'),
   ).toBeOnTheScreen();
+  expect(getLastAnnouncement()).toContain('This file has no entries in it.');
 });
 
 test('leads from the conflict notice to both versions, and keeps both', async () => {

@@ -1,6 +1,6 @@
-export const MAX_BACKUP_BYTES = 20e9;
+export const MAX_BACKUP_BYTES = 4e9;
 /** Limit of the expanded JSON file, which is parsed as one string. */
-export const MAX_BACKUP_JSON_BYTES = 200e6;
+export const MAX_BACKUP_JSON_BYTES = 100e6;
 
 /** Limits of all the text files of one import together. */
 export const MAX_TEXT_BYTES = 25e6;
@@ -11,7 +11,7 @@ const SIZE_UNITS = [
   ['MB', 1e6],
 ];
 
-/** Formats `byteCount` as `4 KB`, `1.5 MB` or `20 GB`, rounded up. */
+/** Formats `byteCount` as `4 KB`, `1.5 MB` or `4 GB`, rounded up. */
 export function formatByteCount(byteCount) {
   const [unit, size] = SIZE_UNITS.find(([, bytes]) => byteCount >= bytes) ?? [];
   return unit

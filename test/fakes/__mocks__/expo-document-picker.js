@@ -1,21 +1,23 @@
-import {Directory, File, Paths} from 'expo-file-system';
+import {File, Paths} from 'expo-file-system';
 
-let copyCount = 0;
+let fileCount = 0;
 
 export const getDocumentAsync = jest.fn(async () => ({
   canceled: true,
   assets: null,
 }));
 
-/** Makes the next pick return `contentsByName`, as renamed copies in the cache directory. */
+/** Makes the next pick return `contentsByName`. Neither a copy's URI nor an original's has the name. */
 export function mockPickFiles(contentsByName) {
-  const directory = new Directory(Paths.cache, 'DocumentPicker');
-  directory.create({idempotent: true});
-  const assets = Object.entries(contentsByName).map(([name, content]) => {
-    const file = new File(directory, `copy-${++copyCount}`);
-    file.write(content);
-    return {name, uri: file.uri, lastModified: Date.now()};
+  getDocumentAsync.mockImplementationOnce(async ({copyToCacheDirectory}) => {
+    const assets = Object.entries(contentsByName).map(([name, content]) => {
+      const file = new File(
+        copyToCacheDirectory ? Paths.cache : Paths.document,
+        `picked-${++fileCount}`,
+      );
+      file.write(content);
+      return {name, uri: file.uri, lastModified: Date.now()};
+    });
+    return {canceled: false, assets};
   });
-  getDocumentAsync.mockResolvedValueOnce({canceled: false, assets});
-  return assets;
 }

@@ -9,7 +9,7 @@ export function mockResetFileSystem() {
   fs.rmSync(ROOT_PATH, {recursive: true, force: true});
 }
 
-export const FileMode = {ReadOnly: 'r'};
+export const FileMode = {ReadOnly: 'r', Append: 'a'};
 
 class FileSystemNode {
   constructor(...segments) {
@@ -56,6 +56,7 @@ export class File extends FileSystemNode {
         this.offset += count;
         return bytes.slice(0, count);
       },
+      writeBytes: bytes => fs.writeFileSync(descriptor, bytes),
       close: () => fs.closeSync(descriptor),
     };
   }
@@ -67,6 +68,9 @@ export class File extends FileSystemNode {
   }
   async base64() {
     return fs.readFileSync(this.path, 'base64');
+  }
+  async copy(destination) {
+    fs.copyFileSync(this.path, destination.path, fs.constants.COPYFILE_EXCL);
   }
   async move(destination) {
     const target =

@@ -59,7 +59,7 @@ test.each([
     zipSync({...FILES, [IMAGE_PATH]: new Uint8Array(700_001)}),
   ],
   [
-    'expand to 300 MB, which is over the limit of 200 MB',
+    'expand to 300 MB, which is over the limit of 100 MB',
     declareJsonSize(300e6),
   ],
   ['minuted.json is corrupted', declareJsonSize(10)],
@@ -75,7 +75,7 @@ test.each([
 });
 
 test.each([
-  ['backup.zip', 21e9, 'limit of 20 GB', BACKUP_BYTES],
+  ['backup.zip', 4.1e9, 'limit of 4 GB', BACKUP_BYTES],
   ['journal.txt', 26e6, 'up to 25 MB of text, and this is 26 MB', 'text'],
 ])(
   'refuses %s of %d bytes after reading its signature only',
