@@ -73,10 +73,13 @@ export async function readRecordsByIds(client, userId, table, ids) {
   if (ids.length === 0) {
     return new Map();
   }
-  const {rows} = await client.query(`${SELECT_SQL[table]} AND id = ANY($2)`, [
-    userId,
-    ids,
-  ]);
+  // One index lookup per id. For `id = ANY`, stale statistics make the planner scan all rows of
+  // the user, so a first upload would take quadratic time.
+  const {rows} = await client.query(
+    `SELECT record.* FROM unnest($2::uuid[]) AS requested_id,
+       LATERAL (${SELECT_SQL[table]} AND id = requested_id LIMIT 1) AS record`,
+    [userId, ids],
+  );
   return new Map(rows.map(row => [row.id, row]));
 }
 
