@@ -102,6 +102,22 @@ test('scrolling back keeps the day in view and the rows in order and in place', 
 
   await page.keyboard.type('back at the caret');
   await expect(getEntryRow(page, 'back at the caret')).toBeInViewport();
+  await page.keyboard.press('Control+Home');
+  await expect(getEntryRow(page, 'line 0')).toBeInViewport();
+  await expect(pinnedHeading).toBeHidden();
+  await page.keyboard.press('Control+Z');
+  await expect(getEntryRow(page, 'line 399')).toBeInViewport();
+  await page.keyboard.insertText(
+    `${'pasted\n'.repeat(2000)}${'long '.repeat(1500)}`,
+  );
+  await expect
+    .poll(async () => {
+      const {y, height} = await getEntryInput(page).boundingBox();
+      return height > 800 && y + height > 600 && y + height < 800;
+    })
+    .toBe(true);
+  await pressKeys(page, 'Control+Z');
+  await expect(getEntryRow(page, 'line 399')).toBeInViewport();
   await pinnedHeading.click();
   await expect(page).toHaveURL('/days/2027-01-06');
 });

@@ -1,5 +1,6 @@
 import {clamp} from 'es-toolkit';
 import {action, makeObservable, observableRef, observableStruct} from 'mobx';
+import {Platform} from 'react-native';
 import {findPartitionIndex} from '../../utils/binary_search';
 import {
   FOOTER_HEIGHT,
@@ -22,7 +23,7 @@ export class Viewport {
   list = null;
   /** `{row, getHeight(), getLineTop(offset)}` of the edited row, while it is rendered. */
   activeText = null;
-  /** Passes a scroll event to the list and to this viewport. */
+  /** Passes a scroll offset to the list and to this viewport, as a scroll event does. */
   reportScroll = null;
   scrollOffset = 0;
   /** The input's `{top, height}` in the scrolled content. */
@@ -37,13 +38,17 @@ export class Viewport {
   #isFollowingCaret;
   #previousHeight = 0;
   #revealedRow = null;
+  // Unlike `scrollOffset`, this excludes a scroll that was requested but may not have happened.
+  #reportedOffset = 0;
 
   constructor(editor) {
     this.#editor = editor;
     this.#isFollowingCaret = editor.hasCaret;
+    editor.subscribe(type => this.#handleEditorEvent(type));
     makeObservable(this, {
       inputFrame: observableStruct,
       pinnedDay: observableRef,
+      handleCommit: action,
       handleScroll: action,
       updateLayout: action,
     });
@@ -62,7 +67,7 @@ export class Viewport {
     );
   }
 
-  handleEditorEvent(type) {
+  #handleEditorEvent(type) {
     // A short row that was revealed whole stays in view until it or the list changes size.
     const isInView =
       type === 'edit' &&
@@ -79,8 +84,8 @@ export class Viewport {
   }
 
   handleScroll(offset) {
-    const previousOffset = this.scrollOffset;
-    this.scrollOffset = offset;
+    const previousOffset = this.#reportedOffset;
+    this.scrollOffset = this.#reportedOffset = offset;
     if (!this.hasLayout) {
       return;
     }
@@ -121,7 +126,13 @@ export class Viewport {
 
   handleCommit() {
     this.updateLayout();
-    this.handleScroll(this.scrollOffset);
+    this.#updateTopRow();
+  }
+
+  /** Repeats a scroll that a phone cut short because the content had not grown yet. */
+  handleContentResize() {
+    this.scrollOffset = this.#reportedOffset;
+    this.updateLayout();
   }
 
   getTextTop(row) {
@@ -154,8 +165,13 @@ export class Viewport {
 
   scrollTo(offset) {
     if (Math.abs(offset - this.scrollOffset) >= 1) {
+      const isJump = Math.abs(offset - this.scrollOffset) > this.height / 2;
       this.scrollOffset = this.clampOffset(offset);
       this.list.scrollToOffset({offset: this.scrollOffset, animated: false});
+      // A browser has scrolled by now, and would paint once before it tells the list.
+      if (isJump && Platform.OS === 'web') {
+        this.reportScroll(this.scrollOffset);
+      }
     }
   }
 
@@ -184,13 +200,13 @@ export class Viewport {
     return Math.max(
       0,
       bottom + margin - this.height,
-      Math.min(this.scrollOffset, top - getHeadingHeight()),
+      Math.min(this.scrollOffset, top - getHeadingHeight() - ROW_PADDING_TOP),
     );
   }
 
   #findCaretOffset() {
     const {activeRow, caret} = this.#editor;
-    const {top} = this.inputFrame;
+    const top = this.getTextTop(activeRow);
     const {y, height} = this.#getLayout(activeRow);
     const rowOffset = this.#findOffsetShowing(top, y + height);
     if (rowOffset === this.scrollOffset || this.#isShort(activeRow)) {

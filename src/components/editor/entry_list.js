@@ -27,7 +27,8 @@ const PageScrollView = observer(({children, onScroll, ...props}) => {
     viewport.handleScroll(event.nativeEvent.contentOffset.y);
     onScroll(event);
   };
-  viewport.reportScroll = handleScroll;
+  viewport.reportScroll = y =>
+    handleScroll({nativeEvent: {contentOffset: {x: 0, y}}});
   return (
     <ScrollView
       {...props}
@@ -77,11 +78,11 @@ export const EntryList = observer(() => {
         list.getLayout(initialScrollIndex).y +
           (initialScrollIndexParams?.viewOffset ?? 0),
       );
-      viewport.reportScroll({nativeEvent: {contentOffset: {x: 0, y}}});
+      viewport.reportScroll(y);
     }
     if (IS_WEB) {
       sortCells(list.getScrollableNode());
-      viewport.scrollOffset = list.getScrollableNode().scrollTop;
+      viewport.handleScroll(list.getScrollableNode().scrollTop);
     }
     viewport.handleCommit();
   };
@@ -103,7 +104,9 @@ export const EntryList = observer(() => {
       keyboardShouldPersistTaps="always"
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
       onCommitLayoutEffect={handleCommit}
-      onContentSizeChange={IS_WEB ? undefined : () => viewport.updateLayout()}
+      onContentSizeChange={
+        IS_WEB ? undefined : () => viewport.handleContentResize()
+      }
       onScrollBeginDrag={() => viewport.stopFollowingCaret()}
     />
   );
