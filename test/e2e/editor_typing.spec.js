@@ -1,5 +1,6 @@
+import {buildEntries} from '../support/records.js';
 import {ReferencePage} from '../support/reference_page.js';
-import {expect, openApp, test} from './support/app.js';
+import {expect, openApp, openAppWithRecords, test} from './support/app.js';
 import {
   expectRowTexts,
   getEntryInput,
@@ -89,6 +90,29 @@ test('a burst of 1,000 keys on a slow processor loses and misplaces nothing', as
   await expect(getEntryRow(page, expectedTexts.at(-1))).toBeInViewport();
   const renderedTexts = await readRowTexts(page);
   expect(renderedTexts).toEqual(expectedTexts.slice(-renderedTexts.length));
+});
+
+test('text typed while a note is still loading ends the note', async ({
+  page,
+}) => {
+  const texts = Array.from({length: 60}, (_, index) => `old ${index}`);
+  await openAppWithRecords(page, {entries: buildEntries(texts)});
+  await page.evaluate(() => {
+    const {database} = globalThis.minuted.store.repository;
+    const {executeQuery} = database;
+    const {promise, resolve} = Promise.withResolvers();
+    globalThis.resumeReads = resolve;
+    database.executeQuery = (...args) =>
+      promise.then(() => executeQuery(...args));
+  });
+  await page.getByTestId('note-row').click();
+  await page.keyboard.type('early\nwor');
+  await expectRowTexts(page, ['early', 'wor']);
+  await page.evaluate(() => globalThis.resumeReads());
+  await expect(getEntryRow(page, 'old 59')).toBeInViewport();
+  await page.keyboard.type('ds');
+  await expect(getEntryRow(page, 'words')).toBeInViewport();
+  expect(await readStoredTexts(page)).toEqual([...texts, 'early', 'words']);
 });
 
 test('IME composition is not interrupted, split or merged', async ({

@@ -8,6 +8,7 @@ import {
   getLineHeight,
   ROW_PADDING_TOP,
 } from './row_metrics';
+import {ScrollAnchor} from './ScrollAnchor';
 
 const CARET_BOTTOM_MARGIN = 48;
 // The next page is read when fewer rows than this lie beyond the first visible one.
@@ -44,6 +45,7 @@ export class Viewport {
   constructor(editor) {
     this.#editor = editor;
     this.#isFollowingCaret = editor.hasCaret;
+    this.anchor = new ScrollAnchor(editor.window, this);
     editor.subscribe(type => this.#handleEditorEvent(type));
     makeObservable(this, {
       inputFrame: observableStruct,
@@ -176,16 +178,16 @@ export class Viewport {
   }
 
   revealRow(row) {
-    const {y, height} = this.#getLayout(row);
+    const {y, height} = this.getLayout(row);
     this.scrollTo(this.#findOffsetShowing(y, y + height));
   }
 
-  #getLayout(row) {
+  getLayout(row) {
     return this.list.getLayout(this.#editor.window.getIndex(row));
   }
 
   #isShort(row) {
-    return this.#getLayout(row).height < this.height / 2;
+    return this.getLayout(row).height < this.height / 2;
   }
 
   #getActiveText() {
@@ -207,7 +209,7 @@ export class Viewport {
   #findCaretOffset() {
     const {activeRow, caret} = this.#editor;
     const top = this.getTextTop(activeRow);
-    const {y, height} = this.#getLayout(activeRow);
+    const {y, height} = this.getLayout(activeRow);
     const rowOffset = this.#findOffsetShowing(top, y + height);
     if (rowOffset === this.scrollOffset || this.#isShort(activeRow)) {
       return rowOffset;

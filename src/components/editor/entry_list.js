@@ -14,6 +14,7 @@ import {FOOTER_HEIGHT} from './row_metrics';
 
 const IS_WEB = Platform.OS === 'web';
 const NO_ROWS = [];
+const POSITION_OPTIONS = {disabled: IS_WEB};
 // An entry that the note opens at has this much of the page above it.
 const TARGET_SCROLL_PARAMS = {viewOffset: -160};
 
@@ -25,6 +26,7 @@ const PageScrollView = observer(({children, onScroll, ...props}) => {
   const {bottom} = useSafeAreaInsets();
   const handleScroll = event => {
     viewport.handleScroll(event.nativeEvent.contentOffset.y);
+    viewport.anchor.trackTopRow();
     onScroll(event);
   };
   viewport.reportScroll = y =>
@@ -82,7 +84,7 @@ export const EntryList = observer(() => {
     }
     if (IS_WEB) {
       sortCells(list.getScrollableNode());
-      viewport.handleScroll(list.getScrollableNode().scrollTop);
+      viewport.anchor.restorePosition(list.getScrollableNode());
     }
     viewport.handleCommit();
   };
@@ -101,6 +103,7 @@ export const EntryList = observer(() => {
       initialScrollIndexParams={targetRow ? TARGET_SCROLL_PARAMS : undefined}
       // A pooled cell would stay in the DOM, out of sequence for a screen reader.
       maxItemsInRecyclePool={IS_WEB ? 0 : undefined}
+      maintainVisibleContentPosition={POSITION_OPTIONS}
       keyboardShouldPersistTaps="always"
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
       onCommitLayoutEffect={handleCommit}
@@ -118,7 +121,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: EDITOR_MAX_WIDTH,
-    // The list corrects the scroll offset itself.
+    // The viewport corrects the scroll offset itself.
     ...(IS_WEB && {overflowAnchor: 'none', cursor: 'text'}),
   },
   footer: {flexGrow: 1},
