@@ -133,6 +133,19 @@ test('dragging the mouse beyond the edge scrolls and extends the selection', asy
   await expect(page.getByText('150 selected')).toBeVisible({timeout: 60_000});
 });
 
+test('deleting and restoring an entry far above the caret does not scroll to the caret', async ({
+  page,
+}) => {
+  await openLongNote(page, 90);
+  await scrollBy(page, -100_000);
+  await getEntryRow(page, 'line 0').click({modifiers: ['Control']});
+  await page.keyboard.press('Backspace');
+  await expect(getEntryRow(page, 'line 0')).toBeHidden();
+  await getButton(page, 'Undo').click();
+  await expect(getEntryInput(page)).toBeFocused();
+  await expect(getEntryRow(page, 'line 0')).toBeInViewport();
+});
+
 test.describe('on a phone', () => {
   test.use(PHONE);
 

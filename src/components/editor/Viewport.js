@@ -75,7 +75,7 @@ export class Viewport {
       type === 'edit' &&
       this.#isFollowingCaret &&
       this.#revealedRow === this.#editor.activeRow;
-    this.#isFollowingCaret = type !== 'external';
+    this.#isFollowingCaret = type !== 'passive';
     if (!isInView) {
       this.scheduleUpdate();
     }

@@ -98,6 +98,7 @@ export function RowText({row, isActive, onPressTag}) {
     ),
   );
 
+  // While active, the inner `div` confines layout to this text. A flex item cannot do that.
   return (
     <div>
       <div>

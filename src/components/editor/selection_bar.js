@@ -27,7 +27,7 @@ function BarButton({icon, label, color, onPress}) {
 /** The commands for the selected entries. Mount it only while there are some. */
 export function SelectionBar() {
   const styles = useStyles();
-  const {editor, viewport, inputRef} = useEditorContext();
+  const {editor, inputRef} = useEditorContext();
   const {selection, store, noteId, isTouchDevice} = editor;
   const {bottom} = useSafeAreaInsets();
 
@@ -64,10 +64,6 @@ export function SelectionBar() {
         selectedEntryIds: entries.map(({id}) => id),
       }),
     );
-  const deleteEntries = () => {
-    selection.deleteEntries();
-    viewport.stopFollowingCaret();
-  };
 
   return (
     <View style={[styles.bar, {paddingBottom: bottom}]}>
@@ -78,7 +74,7 @@ export function SelectionBar() {
           icon={Trash}
           label="Delete"
           color="danger"
-          onPress={deleteEntries}
+          onPress={() => selection.deleteEntries()}
         />
       </View>
     </View>

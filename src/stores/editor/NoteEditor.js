@@ -13,8 +13,8 @@ import {mapOffset} from './text_diff';
 import {UndoToasts} from './UndoToasts';
 
 /**
- * The state of one open note, and its edits. Listeners receive `edit` after a local change,
- * `caret` after a caret move, and `external` after a change that was made elsewhere.
+ * The state of one open note, and its edits. Listeners receive `edit` after a change at the caret,
+ * `caret` after a caret move, and `passive` after any other change, which must not scroll.
  */
 export class NoteEditor {
   window = new EntryWindow();
@@ -215,7 +215,7 @@ export class NoteEditor {
       this.#setCaret(createCaret(draft, 0));
     }
     this.selection.deselectEntries(removedIds);
-    this.#emitter.emit('external');
+    this.#emitter.emit('passive');
   }
 
   /** Keeps the rows typed before the first page arrived below its `entries`, on any clock. */
@@ -242,7 +242,7 @@ export class NoteEditor {
       this.window.applyChanges([], [this.activeRow.id]);
       this.#setCaret(createCaret(row, row.entry.text.length));
       this.highlightedEntryId = row.id;
-      this.#emitter.emit('external');
+      this.#emitter.emit('passive');
     }
   }
 
@@ -252,13 +252,14 @@ export class NoteEditor {
 
   #replaceEntries(before, after, caret, deletionReason) {
     const entries = this.window.replaceEntries(before, after);
-    this.loader.queueChanges(
-      buildChangeRecords(before, entries, deletionReason),
-      [...before, ...after].map(({id}) => id),
-    );
+    const entryIds = before.concat(after).map(({id}) => id);
+    const records = buildChangeRecords(before, entries, deletionReason);
+    const isAtCaret =
+      caret.entryId !== this.caret.entryId || entryIds.includes(caret.entryId);
+    this.loader.queueChanges(records, entryIds);
     this.#setCaret(caret);
     this.selection.clear();
-    this.#emitter.emit('edit');
+    this.#emitter.emit(isAtCaret ? 'edit' : 'passive');
   }
 
   #setCaret(caret) {
