@@ -26,7 +26,7 @@ const PageScrollView = observer(({children, onScroll, ...props}) => {
   const {bottom} = useSafeAreaInsets();
   const handleScroll = event => {
     viewport.handleScroll(event.nativeEvent.contentOffset.y);
-    viewport.anchor.trackTopRow();
+    viewport.anchor.trackRow();
     onScroll(event);
   };
   viewport.reportScroll = y =>
