@@ -17,7 +17,7 @@ export function Button({
   icon,
   variant = 'primary',
   isBusy,
-  disabled,
+  onPress,
   style,
   ...props
 }) {
@@ -27,7 +27,8 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      // Disabling a busy button would drop the keyboard focus.
+      onPress={isBusy ? undefined : onPress}
       style={[
         styles.button,
         background && [styles.filled, {backgroundColor: theme[background]}],

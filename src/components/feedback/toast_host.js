@@ -73,6 +73,6 @@ const useStyles = createStylesHook(theme => ({
     borderRadius: RADIUS,
     backgroundColor: theme.text,
   },
-  message: {flex: 1, paddingHorizontal: 16, paddingVertical: 14},
+  message: {flex: 1, minWidth: 0, paddingHorizontal: 16, paddingVertical: 14},
   action: {justifyContent: 'center', paddingHorizontal: 16},
 }));
