@@ -1,6 +1,5 @@
 import {Directory, File, Paths} from 'expo-file-system';
 import Share from 'react-native-share';
-import {createId} from '../utils/ids';
 
 const openShareSheet = async options =>
   (await Share.open({...options, failOnCancel: false})).success
@@ -8,17 +7,6 @@ const openShareSheet = async options =>
     : 'cancelled';
 
 export const hasShareSheet = () => true;
-
-/** Collects a file that is too large for memory. `close()` returns it for `shareFiles`. */
-export function createFileWriter({name, mimeType}) {
-  const file = new File(Paths.cache, `${createId()}.tmp`);
-  file.create();
-  return {
-    appendBytes: bytes => file.write(bytes, {append: true}),
-    close: () => ({name, mimeType, uri: file.uri}),
-    discard: () => discardFiles([file]),
-  };
-}
 
 /** Deletes temporary `files` that will not be shared. */
 export function discardFiles(files) {

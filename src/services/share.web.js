@@ -58,20 +58,6 @@ async function openShareSheet(data) {
 
 export const hasShareSheet = () => 'canShare' in navigator;
 
-export function createFileWriter({name, mimeType}) {
-  // Browsers move blob data out of the JavaScript heap, and to disk when it is large.
-  const blobs = [];
-  return {
-    appendBytes(bytes) {
-      blobs.push(new Blob([bytes]));
-    },
-    close: () => ({name, mimeType, content: new Blob(blobs)}),
-    discard() {
-      blobs.length = 0;
-    },
-  };
-}
-
 /**
  * Shares `files` (`{name, mimeType, content}`), or downloads them if the browser cannot; many
  * files download as the zip `archiveName`. Resolves to `shared`, `cancelled` or `downloaded`.
