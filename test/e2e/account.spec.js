@@ -1,3 +1,4 @@
+import {getWrongCode} from '../server/support/codes.js';
 import {buildEntries} from '../support/records.js';
 import {
   completeSignIn,
@@ -17,7 +18,6 @@ import {
 } from './support/app.js';
 
 const buildNote = text => ({entries: buildEntries([text])});
-const getWrongCode = code => (code === '111111' ? '222222' : '111111');
 
 const expectNotes = (page, titles) =>
   expect(page.getByTestId('note-row').filter({visible: true})).toHaveText(
@@ -194,6 +194,7 @@ test('account deletion needs a fresh code, signs out other devices and keeps loc
   await openAppWithRecords(page, buildNote('Kept'), '/settings');
   await signIn(page, email);
   await readServerRecords(page);
+  await expectNotes(otherDevice, ['Kept']);
 
   await getButton(page, 'Delete account').click();
   await expect(page.getByText('A subscription is not cancelled')).toBeVisible();
@@ -212,6 +213,8 @@ test('account deletion needs a fresh code, signs out other devices and keeps loc
   await expect(otherDevice.getByRole('textbox', {name: 'Email'})).toHaveValue(
     email,
   );
+  await completeSignIn(otherDevice, email);
+  expect(await readServerRecords(otherDevice)).toContain('Kept');
   await otherDevice.close();
 
   await signIn(page, createEmail());

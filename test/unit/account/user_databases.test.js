@@ -16,7 +16,7 @@ const FIRST_EMAIL = 'first@example.com';
 const SECOND_EMAIL = 'second@example.com';
 const IMAGE_BYTES = Uint8Array.of(255, 216, 1);
 
-let device, routes, store;
+let device, entitlement, routes, store;
 
 async function writeNote(items) {
   const entries = buildEntries(items);
@@ -39,7 +39,7 @@ async function restartApp() {
 }
 
 beforeEach(async () => {
-  ({routes} = mockAccountRoutes());
+  ({entitlement, routes} = mockAccountRoutes());
   device = createAccountDevice();
   store = await device.launchApp();
   await writeNote(['private']);
@@ -170,6 +170,32 @@ test('account deletion makes the database anonymous and queues every row', async
     await database.executeQuery('SELECT text, dirty FROM entries'),
   ).toEqual([{text: 'private', dirty: 1}]);
 });
+
+test.each([
+  ['deleted on another device', {userId: 'recreated', epoch: 'renewed'}],
+  ['restored from a server backup', {epoch: 'renewed'}],
+])(
+  'an account that was %s keeps its database, with every row counted as unsynced',
+  async (description, changedFields) => {
+    await store.repository.database.executeBatch(
+      ['notes', 'entries', 'images']
+        .map(table => ({
+          sql: `UPDATE ${table} SET dirty = 0, serverUpdatedAt = 1`,
+        }))
+        .concat({sql: "UPDATE images SET remoteState = 'synced'"}),
+    );
+    await store.account.discardToken(store.account.token);
+    await signIn(store, FIRST_EMAIL);
+    await restartApp();
+    expect(store.sync.pendingCount).toBe(0);
+
+    await store.account.discardToken(store.account.token);
+    Object.assign(entitlement, changedFields);
+    await signIn(store, FIRST_EMAIL);
+    expect(await readTexts()).toEqual(['private']);
+    expect(store.sync.pendingCount).toBe(1);
+  },
+);
 
 test('a tab that missed an account switch cannot undo it', async () => {
   const staleStore = await device.launchApp();
