@@ -24,14 +24,9 @@ const expectNotes = (page, titles) =>
     titles.map(title => new RegExp(title)),
   );
 
-async function signOut(page, {removeNotes} = {}) {
+async function signOut(page) {
   await getButton(page, 'Sign out').click();
-  if (removeNotes) {
-    await page
-      .getByRole('switch', {name: 'Remove notes from this device'})
-      .click();
-  }
-  await page.getByRole('button', {name: /^Sign out and/}).click();
+  await getButton(page, 'Sign out and keep notes').click();
   await expect(page.getByTestId('toast')).toHaveText('Signed out');
 }
 
@@ -176,9 +171,11 @@ test('sign-out counts unsynced changes, and removal leaves no trace in storage',
   await expect(page.getByRole('dialog')).toContainText(
     '3 changes have not synced',
   );
-  await getButton(page, 'Cancel').click();
-
-  await signOut(page, {removeNotes: true});
+  await page
+    .getByRole('switch', {name: 'Remove notes from this device'})
+    .click();
+  await getButton(page, 'Sign out and lose 3 changes').click();
+  await expect(page.getByTestId('toast')).toHaveText('Signed out');
   await expect(otherPage.getByText('Start typing').first()).toBeVisible();
   await expectTraces([]);
 });

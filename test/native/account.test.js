@@ -217,7 +217,7 @@ test('another user moves notes from Settings, then removes them at sign-out', as
   expect(mockDatabases.has(fileName)).toBe(true);
   await pressButton('Sign out');
   await pressButton('Remove notes from this device', 'switch');
-  await pressButton('Sign out and remove notes');
+  await pressButton('Sign out and lose 1 change');
   expect(mockDatabases.has(fileName)).toBe(false);
   expect(await screen.findByText(/Start typing/)).toBeOnTheScreen();
 });

@@ -22,6 +22,16 @@ function describeConsequence({removeNotes, pendingCount, needsSignIn}) {
     : 'Your notes stay in your account. Sign in with Pro to download them again.';
 }
 
+// In a short window the warning scrolls out of view, so the button also names the loss.
+function getSubmitLabel({removeNotes, pendingCount}) {
+  if (!removeNotes) {
+    return 'Sign out and keep notes';
+  }
+  return pendingCount > 0
+    ? `Sign out and lose ${formatCount(pendingCount, 'change')}`
+    : 'Sign out and remove notes';
+}
+
 export const SignOutSheet = observer(({onClose}) => {
   const {account, sync, toasts} = useStore();
   const [removeNotes, setRemoveNotes] = useState(false);
@@ -51,11 +61,7 @@ export const SignOutSheet = observer(({onClose}) => {
         <>
           <Button
             variant={removeNotes ? 'danger' : 'primary'}
-            label={
-              removeNotes
-                ? 'Sign out and remove notes'
-                : 'Sign out and keep notes'
-            }
+            label={getSubmitLabel({removeNotes, pendingCount})}
             isBusy={isBusy}
             onPress={() => runRequest(signOut)}
           />
