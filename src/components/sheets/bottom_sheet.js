@@ -2,8 +2,8 @@ import {useEffect, useRef, useState} from 'react';
 import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ToastHost} from '../feedback/toast_host';
 import {createStylesHook} from '../theme/theme';
+import {SheetToastHost} from './sheet_toast_host';
 
 const MIN_TOP_MARGIN = 40;
 // The header has the Close button for keyboards and screen readers.
@@ -46,7 +46,7 @@ export default function BottomSheet({
         <View
           style={styles.overlay}
           onLayout={() => setResizeCount(count => count + 1)}>
-          <ToastHost />
+          <SheetToastHost />
         </View>
       }
       onClose={() => onCloseRef.current()}>

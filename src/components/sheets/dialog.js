@@ -1,7 +1,7 @@
 import {Modal, ScrollView, StyleSheet, View} from 'react-native';
-import {ToastHost} from '../feedback/toast_host';
 import {FORM_MAX_WIDTH, PAGE_MARGIN} from '../theme/metrics';
 import {createStylesHook} from '../theme/theme';
+import {SheetToastHost} from './sheet_toast_host';
 
 export function Dialog({title, header, footer, onClose, children}) {
   const styles = useStyles();
@@ -13,8 +13,8 @@ export function Dialog({title, header, footer, onClose, children}) {
           {header}
           <ScrollView>{children}</ScrollView>
           {footer}
-          <ToastHost />
         </View>
+        <SheetToastHost />
       </View>
     </Modal>
   );
