@@ -45,14 +45,18 @@ test('the web client sells nothing, signs in, and finds a subscription bought on
   expect((await testServer.pool.query('SELECT FROM users')).rowCount).toBe(0);
   await enterCode(page, code);
 
-  await getButton(page, 'Check again').click();
+  // A busy button ignores clicks, and sign-in starts a refresh of its own.
+  const checkButton = getButton(page, 'Check again').and(
+    page.locator(':not([aria-busy="true"])'),
+  );
+  await checkButton.click();
   await expect(page.getByText('No subscription was found')).toBeVisible();
   await testServer.signIn({email: EMAIL, isPro: true});
   await context.setOffline(true);
-  await getButton(page, 'Check again').click();
+  await checkButton.click();
   await expect(page.getByText('Minuted could not check')).toBeVisible();
   await context.setOffline(false);
-  await getButton(page, 'Check again').click();
+  await checkButton.click();
   await getButton(page, 'Done').click();
   await page.getByRole('radio', {name: 'Paper'}).click();
   await expect(page.getByRole('radio', {name: 'Paper'})).toBeChecked();
