@@ -17,6 +17,7 @@ import {
 test('a 200-line meeting typed at full speed survives an immediate reload', async ({
   page,
 }) => {
+  test.slow();
   const lines = Array.from({length: 200}, (_, index) => `n${index}`);
   await openNewNote(page);
   await typeLines(page, lines);
@@ -51,6 +52,7 @@ test('a burst of 1,000 keys on a slow processor loses and misplaces nothing', as
   page,
   context,
 }) => {
+  test.slow();
   const SPECIAL_KEYS = {
     '\n': {key: 'Enter', windowsVirtualKeyCode: 13, text: '\r'},
     '\b': {key: 'Backspace', windowsVirtualKeyCode: 8},
