@@ -6,7 +6,6 @@ import {
   getButton,
   openApp,
   openAppWithRecords,
-  readVisibleTexts,
   saveRecords,
   test,
 } from './support/app.js';
@@ -32,9 +31,10 @@ test('deletes a note from its hover button and restores it on Undo', async ({
   await getButton(page, 'Delete').click();
   await expect(page.getByTestId('note-row')).toHaveCount(1);
   await getButton(page, 'Undo').click();
-  await expect
-    .poll(() => readVisibleTexts(page, 'note-row'))
-    .toEqual(['Standup09:00 · 1 entry', 'LectureWed 09:00 · 1 entry']);
+  await expect(page.getByTestId('note-row')).toHaveText([
+    'Standup09:00 · 1 entry',
+    'LectureWed 09:00 · 1 entry',
+  ]);
 });
 
 test('deletes a note by keyboard', async ({page}) => {

@@ -5,7 +5,7 @@ import {Platform, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {isDraft} from '../../stores/editor/entry_values';
 import {EDITOR_MAX_WIDTH} from '../theme/metrics';
-import {sortCells} from './cell_order';
+import {sortCells} from '../list/cell_order';
 import {useEditorContext} from './editor_context';
 import {EntryRow} from './entry_row';
 import {InputOverlay} from './input_overlay';

@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {formatEntryCount} from '../../../common/plural';
 import {getNoteLabels} from '../../utils/note_labels';
 import {SectionLabel} from '../cells/section_label';
+import {PagedList} from '../list/paged_list';
 import {useStore} from '../store_context';
 import {PAGE_MARGIN} from '../theme/metrics';
 import {NoteRow} from './note_row';
@@ -26,7 +26,6 @@ function buildItems(notes, clock, selectedNoteId) {
 }
 
 const getItemKey = item => item.noteId;
-const SCROLL_ANCHORING = {disabled: true};
 
 const NoteList = observer(
   ({selectedNoteId, paddingBottom, onOpen, onDelete}) => {
@@ -43,14 +42,11 @@ const NoteList = observer(
     );
     return (
       <GestureHandlerRootView>
-        <FlashList
+        <PagedList
           data={buildItems(noteList.notes, clock, selectedNoteId)}
           keyExtractor={getItemKey}
           renderItem={renderItem}
           onEndReached={() => noteList.loadNextPage()}
-          onEndReachedThreshold={2}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={{paddingBottom}}
         />
       </GestureHandlerRootView>

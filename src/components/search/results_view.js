@@ -6,7 +6,7 @@ import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {addDays, formatShortDate, getDay} from '../../../common/time';
 import {TimeGap} from '../day/time_gap';
-import {sortCells} from '../editor/cell_order';
+import {sortCells} from '../list/cell_order';
 import {ErrorView, LoadingView} from '../feedback/status_view';
 import {useStore} from '../store_context';
 import {PAGE_MARGIN} from '../theme/metrics';
