@@ -1,3 +1,4 @@
+import {maxBy} from 'es-toolkit/array/maxBy';
 import {replaceUnstorableCharacters} from '../../common/text';
 import {buildIndexStatements} from './search_index';
 
@@ -33,7 +34,16 @@ const selectInstanceId = versionId =>
 const selectCounter = versionId =>
   `CAST(substr(${versionId}, instr(${versionId}, ':') + 1) AS INTEGER)`;
 
-// The WHERE clause skips a version that its own instance has already stored or superseded,
+// An autosaved version can arrive from its instance and from a recovery log, with edits of
+// another tab in between. The parameter is the instance's id, or null for other writes.
+const IS_UNCOMMITTED_SQL = `${selectCounter(selectField('versionId'))} > coalesce(
+  (SELECT versionCounter FROM autosave_versions WHERE instanceId = ?), 0)`;
+
+const SAVE_AUTOSAVE_VERSION_SQL = `
+  INSERT INTO autosave_versions VALUES (?, ?)
+  ON CONFLICT DO UPDATE SET versionCounter = max(versionCounter, excluded.versionCounter)`;
+
+// The last WHERE clause skips a version that its own instance has already stored or superseded,
 // which makes resent writes idempotent, and keeps the tombstones of other instances.
 function buildUpsertSql(table, localColumns = []) {
   const replacedColumns = [...CONTENT_COLUMNS[table], 'versionId'];
@@ -46,7 +56,8 @@ function buildUpsertSql(table, localColumns = []) {
   ];
   return `
     INSERT INTO ${table} (${columns}, rev, dirty)
-    SELECT ${columns.map(selectField)}, 1, 1 FROM json_each(?) AS item WHERE true
+    SELECT ${columns.map(selectField)}, 1, 1
+    FROM json_each(?) AS item WHERE ${IS_UNCOMMITTED_SQL}
     ON CONFLICT (id) DO UPDATE SET
       ${assignments},
       updatedAt = max(excluded.updatedAt, updatedAt + 1),
@@ -84,16 +95,16 @@ const INSERT_CONFLICT_COPIES_SQL = `
     ${selectField('updatedAt')}, ${selectField('updatedAt')}, 'conflict', ${RANDOM_UUID_SQL},
     ${selectField('versionId')}, 1, 1
   FROM json_each(?) AS item CROSS JOIN entries ON entries.id = ${selectField('id')}
-  WHERE deletedAt IS NULL
+  WHERE deletedAt IS NULL AND ${IS_UNCOMMITTED_SQL}
     AND versionId IS NOT ${selectField('readVersionId')}
     AND ${selectInstanceId('versionId')} <> ${selectInstanceId(selectField('versionId'))}
     AND instr(${selectField('text')}, text) = 0`;
 
-function buildStatements(sqlList, records) {
+function buildStatements(sqlList, records, ...otherParams) {
   if (records.length === 0) {
     return [];
   }
-  const params = [JSON.stringify(records)];
+  const params = [JSON.stringify(records), ...otherParams];
   return sqlList.map(sql => ({sql, params}));
 }
 
@@ -103,11 +114,10 @@ function buildStatements(sqlList, records) {
  * `versionId`, and in `readVersionId` the version that its writer last read. An entry creates
  * its note row if that is absent, and never updates it.
  */
-export function buildLocalWriteStatements({
-  notes = [],
-  entries = [],
-  images = [],
-}) {
+export function buildLocalWriteStatements(
+  {notes, entries, images},
+  autosaveInstanceId = null,
+) {
   const storableEntries = entries.map(entry => ({
     ...entry,
     text: replaceUnstorableCharacters(entry.text),
@@ -116,13 +126,37 @@ export function buildLocalWriteStatements({
     (entry, index) => entry.noteId !== entries[index - 1]?.noteId,
   );
   return [
-    ...buildStatements([UPSERT_NOTES_SQL], notes),
+    ...buildStatements([UPSERT_NOTES_SQL], notes, autosaveInstanceId),
     ...buildStatements([INSERT_PARENT_NOTES_SQL], firstEntriesOfNotes),
     ...buildStatements(
       [INSERT_CONFLICT_COPIES_SQL, UPSERT_ENTRIES_SQL],
       storableEntries,
+      autosaveInstanceId,
     ),
     ...buildIndexStatements(storableEntries),
-    ...buildStatements([UPSERT_IMAGES_SQL], images),
+    ...buildStatements([UPSERT_IMAGES_SQL], images, autosaveInstanceId),
+  ];
+}
+
+/**
+ * Like `buildLocalWriteStatements`, but stores each version at most once. `changes` must be all
+ * the records that were pending in one instance at one time.
+ */
+export function buildAutosaveStatements(changes) {
+  const versions = RECORD_TABLES.flatMap(table =>
+    changes[table].map(({versionId}) => versionId.split(':')),
+  );
+  if (versions.length === 0) {
+    return [];
+  }
+  const [instanceId, versionCounter] = maxBy(versions, ([, counter]) =>
+    Number(counter),
+  );
+  return [
+    ...buildLocalWriteStatements(changes, instanceId),
+    {
+      sql: SAVE_AUTOSAVE_VERSION_SQL,
+      params: [instanceId, Number(versionCounter)],
+    },
   ];
 }

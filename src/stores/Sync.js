@@ -159,7 +159,7 @@ export const Sync = FeatureStore.named('Sync')
           // A sign-in can queue every row again.
           reaction(() => self.root.account.token, refreshSummary),
           self.repository.subscribe(({source}) => {
-            if (source === 'autosave' || source === 'local') {
+            if (source !== 'tab' && source !== 'sync') {
               scheduleSummaryRefresh();
             }
           }),

@@ -100,6 +100,12 @@ export default [
   ...buildOutboxTriggers('entries', 'entry'),
   ...buildOutboxTriggers('images', 'image'),
 
+  // The highest version counter that the autosave of each app instance has committed.
+  `CREATE TABLE autosave_versions (
+    instanceId TEXT PRIMARY KEY NOT NULL,
+    versionCounter INTEGER NOT NULL
+  ) WITHOUT ROWID`,
+
   `CREATE TABLE share_links (
     id TEXT PRIMARY KEY NOT NULL,
     noteId TEXT NOT NULL,

@@ -39,23 +39,31 @@ export class RecoveryLog {
     this.#isReplayRequired = true;
   }
 
-  /** Passes the log of each other instance to `writeChanges`, then removes that log. */
+  /**
+   * Passes the log of each other instance to `writeChanges`, then removes that log. A log that
+   * cannot be parsed or written stays for the next call, and blocks nothing.
+   */
   async replayLogs(writeChanges) {
     if (!this.#isReplayRequired) {
       return;
     }
     this.#isReplayRequired = false;
-    const keys = this.#storage
+    for (const key of this.#listOtherKeys()) {
+      await this.#replayLog(key, writeChanges).catch(() =>
+        this.requestReplay(),
+      );
+    }
+  }
+
+  /** Removes the logs of the other instances without replaying them. */
+  removeLogs() {
+    this.#listOtherKeys().forEach(key => this.#storage.removeItem(key));
+  }
+
+  #listOtherKeys() {
+    return this.#storage
       .getKeys()
       .filter(key => key.startsWith(this.#keyPrefix) && key !== this.#ownKey);
-    try {
-      for (const key of keys) {
-        await this.#replayLog(key, writeChanges);
-      }
-    } catch (error) {
-      this.#isReplayRequired = true;
-      throw error;
-    }
   }
 
   async #replayLog(key, writeChanges) {

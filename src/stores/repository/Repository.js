@@ -1,4 +1,6 @@
+import {debounce} from 'es-toolkit/function/debounce';
 import {
+  buildAutosaveStatements,
   buildLocalWriteStatements,
   CONTENT_COLUMNS,
   RECORD_TABLES,
@@ -10,6 +12,8 @@ import {Autosave} from './Autosave';
 import {RecoveryLog} from './RecoveryLog';
 
 const INSTANCE_ID_LENGTH = 12;
+// A running tab rewrites or removes its recovery log sooner, and keeps the database meanwhile.
+const REPLAY_DELAY_MS = 1000;
 
 function createChangeEvent(source, {notes, entries, images}) {
   const noteIds = [
@@ -76,15 +80,17 @@ export class Repository {
       databaseName,
       instanceId: this.#instanceId,
     });
+    const scheduleReplay = debounce(() => this.flush(), REPLAY_DELAY_MS);
     this.#subscriptions = [
-      lifecycle.subscribe(state => {
-        if (state === 'background') {
-          this.flushBeforeExit();
-        }
-      }),
+      scheduleReplay.cancel,
+      lifecycle.subscribe(state =>
+        state === 'background'
+          ? this.flushBeforeExit()
+          : scheduleReplay.flush(),
+      ),
       recoveryStorage.subscribe(() => {
         this.#recoveryLog.requestReplay();
-        this.flush();
+        scheduleReplay();
       }),
       changeChannel.subscribe(message => {
         if (
@@ -123,7 +129,10 @@ export class Repository {
    */
   async saveChanges(changes, {preserveUpdatedAt = false} = {}) {
     await this.#requireFlush();
-    await this.#writeChanges(this.#assignVersions(changes, preserveUpdatedAt));
+    await this.#writeChanges(
+      this.#assignVersions(changes, preserveUpdatedAt),
+      'local',
+    );
   }
 
   /** Writes the queued changes now. Resolves to false if that failed; never rejects. */
@@ -148,7 +157,7 @@ export class Repository {
 
   /**
    * Calls `listener({source, noteIds, entryIds})` after each committed change. `source` is
-   * `autosave`, `local` (`saveChanges`), `tab` or `sync`. A null id list means any id.
+   * `autosave`, `local` (`saveChanges`), `recovery`, `tab` or `sync`. A null id list means any id.
    */
   subscribe(listener) {
     return this.#changeEmitter.subscribe(listener);
@@ -193,8 +202,11 @@ export class Repository {
     return versionedChanges;
   }
 
-  async #writeChanges(changes, {source = 'local', onCommit} = {}) {
-    const statements = buildLocalWriteStatements(changes);
+  async #writeChanges(changes, source, onCommit) {
+    const statements =
+      source === 'local'
+        ? buildLocalWriteStatements(changes)
+        : buildAutosaveStatements(changes);
     if (statements.length > 0) {
       await this.database.executeBatch(statements);
       onCommit?.();
@@ -203,11 +215,10 @@ export class Repository {
   }
 
   async #writePendingChanges(changes, acknowledgeWrite) {
-    await this.#recoveryLog?.replayLogs(logged => this.#writeChanges(logged));
-    await this.#writeChanges(changes, {
-      source: 'autosave',
-      onCommit: acknowledgeWrite,
-    });
+    await this.#recoveryLog?.replayLogs(logged =>
+      this.#writeChanges(logged, 'recovery'),
+    );
+    await this.#writeChanges(changes, 'autosave', acknowledgeWrite);
     if (this.#recoveryLog?.isWritten) {
       this.#writeRecoveryLog();
     }
