@@ -12,7 +12,6 @@ export const Settings = FeatureStore.named('Settings')
     includeTsText: true,
     includeTsImage: true,
     includeTsPdf: true,
-    lastSyncAt: types.maybeNull(types.number),
     hasLaunched: false,
   })
   .views(self => ({
