@@ -11,9 +11,11 @@ function buildUpsertSql(table, {localValues = {}, localAssignments = []} = {}) {
     ...Object.values(localValues),
   ];
   const assignments = columns.map(name => `${name} = excluded.${name}`);
+  // Unless it is materialized, `value` is serialized again for every field that is read from it.
   return `
+    WITH records (value) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
     INSERT INTO ${table} (id, ${columns}, dirty)
-    SELECT ${selectField('id')}, ${values}, 0 FROM json_each(?) WHERE true
+    SELECT ${selectField('id')}, ${values}, 0 FROM records WHERE true
     ON CONFLICT (id) DO UPDATE SET ${[...assignments, ...localAssignments]} WHERE NOT dirty`;
 }
 

@@ -4,10 +4,11 @@ import {DISCARD_STAGED_PULL_STATEMENTS} from './sync_state';
 const STAGED_COLUMNS = 'tableName, recordId, noteId, isDeleted, record';
 
 const buildStageSql = table => `
+  WITH records (value) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
   INSERT OR REPLACE INTO staged_records (${STAGED_COLUMNS})
   SELECT '${table}', value ->> 'id', value ->> '${table === 'notes' ? 'id' : 'noteId'}',
     value ->> 'deletedAt' IS NOT NULL, value
-  FROM json_each(?)`;
+  FROM records`;
 
 const NOTE_ID_SQL = {
   notes: 'id',
@@ -72,15 +73,23 @@ export async function countStagedChanges(database) {
   return rowCount;
 }
 
-/** Reads the next `limit` staged changes, note by note, with live records before tombstones. */
-export async function readStagedChanges(database, limit) {
+/**
+ * Reads the next staged changes, note by note, with live records before tombstones. They end at
+ * `maxCount` records or `maxBytes`, which must exceed the size of any one record.
+ */
+export async function readStagedChanges(database, {maxCount, maxBytes}) {
   const [{changes}] = await database.executeQuery(
     `SELECT json_group_array(json_object(
         'stagedId', stagedId, 'tableName', tableName, 'recordId', recordId, 'noteId', noteId,
         'record', json(record)
-      ) ORDER BY noteId, stagedId) AS changes
-      FROM (SELECT * FROM staged_records ORDER BY noteId, isDeleted, stagedId LIMIT ?)`,
-    [limit],
+      )) AS changes
+      FROM (
+        SELECT stagedId, sum(byteCount) OVER (ROWS UNBOUNDED PRECEDING) AS totalBytes
+        FROM (
+          SELECT stagedId, coalesce(octet_length(record), 0) AS byteCount FROM staged_records
+          ORDER BY noteId, isDeleted, stagedId LIMIT ?)
+      ) CROSS JOIN staged_records USING (stagedId) WHERE totalBytes <= ?`,
+    [maxCount, maxBytes],
   );
   return JSON.parse(changes);
 }

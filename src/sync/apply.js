@@ -6,8 +6,9 @@ import {
   readStagedChanges,
 } from '../database/sync_staging';
 
-/** Bounds how long one transaction can delay autosave. */
-export const APPLY_BATCH_SIZE = 500;
+// These bound how long one transaction can delay autosave. Smaller batches take longer in total,
+// because each commit rewrites most pages of the index of random ids.
+const APPLY_BATCH_LIMITS = {maxCount: 1000, maxBytes: 600_000};
 const MAX_EVENT_ENTRY_COUNT = 1000;
 
 function listChangedEntryIds({tableName, recordId, record}, previousRow) {
@@ -83,11 +84,13 @@ export async function applyStagedChanges(session, cursor, onProgress) {
   const applier = new ChangeApplier(session);
   const totalCount = await countStagedChanges(database);
   try {
-    for (let index = 0; index < totalCount; index += APPLY_BATCH_SIZE) {
-      onProgress({phase: 'apply', completedCount: index, totalCount});
-      const changes = await readStagedChanges(database, APPLY_BATCH_SIZE);
+    let completedCount = 0;
+    while (completedCount < totalCount) {
+      onProgress({phase: 'apply', completedCount, totalCount});
+      const changes = await readStagedChanges(database, APPLY_BATCH_LIMITS);
       await applier.applyBatch(changes, buildUnstageStatement(changes));
       applier.publishChanges(changes.at(-1).noteId);
+      completedCount += changes.length;
     }
   } finally {
     applier.publishChanges();

@@ -1,6 +1,6 @@
 import {restartPull, stagePage} from '../database/sync_staging';
 import {readSyncState} from '../database/sync_state';
-import {APPLY_BATCH_SIZE, applyChanges, applyStagedChanges} from './apply';
+import {applyChanges, applyStagedChanges} from './apply';
 
 function listChanges(records) {
   return Object.entries(records).flatMap(([tableName, tableRecords]) =>
@@ -40,15 +40,12 @@ async function fetchNextPage(session, {count}) {
 
 /**
  * Fetches and applies every change after the saved cursor, and resolves to the new cursor. A
- * merge can span pages, so a pull that needs several transactions is staged in full first.
+ * merge can span pages, so a pull of several pages is staged in full first.
  */
 export async function pullChanges(session, onProgress) {
   let page = await fetchNextPage(session, {count: true});
   const fitsOneTransaction =
-    page.isFirstPage &&
-    !page.isFullPull &&
-    !page.hasMore &&
-    page.changes.length <= APPLY_BATCH_SIZE;
+    page.isFirstPage && !page.isFullPull && !page.hasMore;
   if (fitsOneTransaction) {
     await applyChanges(session, page.changes, page.nextCursor);
     return page.nextCursor;

@@ -12,7 +12,7 @@ export default [
   )`,
   'INSERT INTO sync_state DEFAULT VALUES',
 
-  // Pulled records that are not applied yet. A null `record` means that the server purged it.
+  // Pulled records that are not applied yet. `record` is JSONB, or null if the server purged it.
   // The key starts with `noteId`, so a page of random ids changes few pages of the index.
   `CREATE TABLE staged_records (
     stagedId INTEGER PRIMARY KEY,
@@ -20,7 +20,7 @@ export default [
     recordId TEXT NOT NULL,
     noteId TEXT NOT NULL,
     isDeleted INTEGER NOT NULL,
-    record TEXT,
+    record BLOB,
     UNIQUE (noteId, recordId, tableName)
   )`,
   'CREATE INDEX staged_records_by_note ON staged_records (noteId, isDeleted)',

@@ -1,4 +1,5 @@
 import {range} from 'es-toolkit';
+import {MAX_ENTRY_LENGTH} from '../../../common/limits';
 import {DAY_MS} from '../../../common/time';
 import {createTombstoneFields} from '../../../src/utils/tombstones';
 import {buildEntries} from '../../support/records';
@@ -80,16 +81,25 @@ test('a large pull reports progress and announces each note once', async () => {
     onProgress.mock.calls.map(([progress]) =>
       Object.values(progress).join(' '),
     ),
-  ).toEqual([
-    'pull 1000 1402',
-    'apply 0 1402',
-    'apply 500 1402',
-    'apply 1000 1402',
-  ]);
+  ).toEqual(['pull 1000 1402', 'apply 0 1402', 'apply 1000 1402']);
   expect(listener.mock.calls.flatMap(([event]) => event.noteIds)).toEqual(
     notes.map(([{noteId}]) => noteId).sort(),
   );
   expect(await laptop.readRows('entries')).toHaveLength(1402);
+});
+
+test('long entries are applied in smaller transactions', async () => {
+  const {phone, laptop} = await createSyncFixture();
+  const texts = range(70).map(() => 'x'.repeat(MAX_ENTRY_LENGTH));
+  const entries = buildEntries(texts);
+  await phone.repository.saveChanges({entries});
+  await phone.syncRecords();
+  const phases = [];
+
+  await laptop.syncRecords(({phase}) => phases.push(phase));
+
+  expect(phases).toEqual(['pull', 'pull', 'apply', 'apply']);
+  expect(await laptop.readTexts(entries[0].noteId)).toEqual(texts);
 });
 
 test('an invalid page is not applied', async () => {
