@@ -6,9 +6,22 @@ export function isSameVersion(record, otherRecord) {
   );
 }
 
-/** The higher `updatedAt` wins, then the higher `rev`, then `storedRecord`. */
+export const isPermanentlyDeleted = record =>
+  record.deletedAt !== null && record.deletionReason === 'permanent';
+
+const overridesTombstone = (record, otherRecord) =>
+  isPermanentlyDeleted(record) &&
+  otherRecord.deletedAt !== null &&
+  !isSuccessor(otherRecord, record);
+
+/**
+ * A permanent deletion wins over a tombstone that does not descend from it. Otherwise the higher
+ * `updatedAt` wins, then the higher `rev`, then `storedRecord`.
+ */
 export function resolveConflict(storedRecord, pushedRecord) {
   const difference =
+    overridesTombstone(pushedRecord, storedRecord) -
+      overridesTombstone(storedRecord, pushedRecord) ||
     pushedRecord.updatedAt - storedRecord.updatedAt ||
     pushedRecord.rev - storedRecord.rev;
   return difference > 0
@@ -16,13 +29,12 @@ export function resolveConflict(storedRecord, pushedRecord) {
     : {winner: storedRecord, loser: pushedRecord};
 }
 
-function isSuccessor(winner, loser) {
-  const [winnerInstanceId, winnerCounter] = winner.versionId.split(':');
-  const [loserInstanceId, loserCounter] = loser.versionId.split(':');
+function isSuccessor(record, otherRecord) {
+  const [instanceId, counter] = record.versionId.split(':');
+  const [otherInstanceId, otherCounter] = otherRecord.versionId.split(':');
   return (
-    winner.baseVersionId === loser.versionId ||
-    (winnerInstanceId === loserInstanceId &&
-      Number(winnerCounter) > Number(loserCounter))
+    record.baseVersionId === otherRecord.versionId ||
+    (instanceId === otherInstanceId && Number(counter) > Number(otherCounter))
   );
 }
 

@@ -4,6 +4,7 @@ ALTER TABLE users
   -- The highest server_updated_at assigned so far, and the highest one purged.
   ADD last_server_updated_at bigint NOT NULL DEFAULT 0,
   ADD purge_cursor bigint NOT NULL DEFAULT 0,
+  ADD record_byte_count bigint NOT NULL DEFAULT 0,
   ADD image_byte_count bigint NOT NULL DEFAULT 0;
 
 -- Times are UTC milliseconds. Only server_updated_at comes from the server's clock.

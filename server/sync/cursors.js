@@ -6,7 +6,7 @@ export const getChangeTopic = userId => `changes:${userId}`;
 async function queryCursors(client, userId, lockingClause = '') {
   const {rows} = await client.query(
     `SELECT epoch, last_server_updated_at AS "latestCursor", purge_cursor AS "purgeCursor",
-       image_byte_count AS "imageByteCount"
+       record_byte_count AS "recordByteCount", image_byte_count AS "imageByteCount"
      FROM users WHERE id = $1 ${lockingClause}`,
     [userId],
   );
@@ -16,7 +16,7 @@ async function queryCursors(client, userId, lockingClause = '') {
   return rows[0];
 }
 
-/** Reads the user's `{epoch, latestCursor, purgeCursor, imageByteCount}`. */
+/** Reads the user's `{epoch, latestCursor, purgeCursor, recordByteCount, imageByteCount}`. */
 export const readCursors = (client, userId) => queryCursors(client, userId);
 
 /**
@@ -26,11 +26,21 @@ export const readCursors = (client, userId) => queryCursors(client, userId);
 export const lockCursors = (client, userId) =>
   queryCursors(client, userId, 'FOR NO KEY UPDATE');
 
-/** Saves `cursor` as the user's latest, and announces it to their streams on commit. */
-export async function publishCursor({notifications}, client, userId, cursor) {
+/**
+ * Saves `cursor` as the user's latest, and announces it to their streams on commit.
+ * `addedByteCount` is the change of the user's `recordByteCount`.
+ */
+export async function publishCursor(
+  {notifications},
+  client,
+  userId,
+  cursor,
+  addedByteCount = 0,
+) {
   await client.query(
-    'UPDATE users SET last_server_updated_at = $2 WHERE id = $1',
-    [userId, cursor],
+    `UPDATE users SET last_server_updated_at = $2, record_byte_count = record_byte_count + $3
+     WHERE id = $1`,
+    [userId, cursor, addedByteCount],
   );
   await notifications.publish(client, getChangeTopic(userId), cursor);
 }

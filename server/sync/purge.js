@@ -1,5 +1,6 @@
 import {TOMBSTONE_RETENTION_DAYS} from '../../common/limits.js';
 import {DAY_MS} from '../../common/time.js';
+import {buildRecordSizeSql} from './quota.js';
 
 const IS_EXPIRED_SQL = 'deleted_at IS NOT NULL AND server_updated_at <= $1';
 
@@ -19,9 +20,11 @@ async function purgeUserTombstones(client, userId, expiryTime) {
   for (const [table, condition] of Object.entries(PURGE_CONDITIONS)) {
     await client.query(
       `WITH purged AS (
-         DELETE FROM ${table} WHERE user_id = $2 AND ${condition} RETURNING server_updated_at)
+         DELETE FROM ${table} WHERE user_id = $2 AND ${condition}
+         RETURNING server_updated_at, ${buildRecordSizeSql(table)} AS byte_count)
        UPDATE users
-       SET purge_cursor = greatest(purge_cursor, (SELECT max(server_updated_at) FROM purged))
+       SET purge_cursor = greatest(purge_cursor, (SELECT max(server_updated_at) FROM purged)),
+         record_byte_count = record_byte_count - (SELECT coalesce(sum(byte_count), 0) FROM purged)
        WHERE id = $2`,
       [expiryTime, userId],
     );

@@ -1,8 +1,9 @@
 // Decides what a push writes. It reads and writes no storage.
 import {createHash} from 'node:crypto';
-import {union} from 'es-toolkit';
+import {sumBy, union} from 'es-toolkit';
 import {
   buildConflictCopy,
+  isPermanentlyDeleted,
   isSameVersion,
   requiresConflictCopy,
   resolveConflict,
@@ -12,14 +13,12 @@ import {
   RECORD_SCHEMAS,
   SYNC_TABLES,
 } from '../../common/sync_schemas.js';
+import {getRecordSize, RECORD_QUOTA_BYTES} from './quota.js';
 
 const PARENT_REFERENCES = {
   entries: {table: 'notes', field: 'noteId'},
   images: {table: 'entries', field: 'entryId'},
 };
-
-export const isPermanentlyDeleted = record =>
-  record.deletedAt !== null && record.deletionReason === 'permanent';
 
 /** Returns `{id, record}`, or a result with status `rejected`. */
 function parseRecord(table, input) {
@@ -86,10 +85,23 @@ function deriveCopyId({id, versionId}) {
 /** Returns the `serverUpdatedAt` that follows `cursor`. */
 export const getNextCursor = (cursor, now) => Math.max(now, cursor + 1);
 
-function resolveRecords({records, parents}, storedRecords, now) {
+function resolveRecords(
+  {records, parents},
+  {storedRecords, recordByteCount, now},
+) {
   const writes = mapTables(() => new Map());
   const copies = [];
   let hasUnseenWrite = false;
+  let freeByteCount = RECORD_QUOTA_BYTES - recordByteCount;
+
+  /** Returns false if the quota forbids a growth of `byteCount`. */
+  function reserveBytes(byteCount) {
+    if (byteCount > Math.max(freeByteCount, 0)) {
+      return false;
+    }
+    freeByteCount -= byteCount;
+    return true;
+  }
 
   function hasParent(table, record) {
     const reference = PARENT_REFERENCES[table];
@@ -108,10 +120,19 @@ function resolveRecords({records, parents}, storedRecords, now) {
     if (!hasParent(table, record)) {
       return buildRejection(id, 'missing_parent');
     }
-    const storedRecord = storedRecords[table].get(id) ?? record;
-    const {winner, loser} = resolveConflict(storedRecord, record);
-    if (table === 'entries' && requiresConflictCopy({winner, loser})) {
-      copies.push(buildConflictCopy(loser, {id: deriveCopyId(loser), now}));
+    const storedRecord = storedRecords[table].get(id);
+    const {winner, loser} = resolveConflict(storedRecord ?? record, record);
+    const copy =
+      table === 'entries' && requiresConflictCopy({winner, loser})
+        ? buildConflictCopy(loser, {id: deriveCopyId(loser), now})
+        : undefined;
+    const byteCount =
+      getRecordSize(winner) + getRecordSize(copy) - getRecordSize(storedRecord);
+    if (!reserveBytes(byteCount)) {
+      return buildRejection(id, 'record_quota_exceeded');
+    }
+    if (copy) {
+      copies.push(copy);
     }
     writes[table].set(id, {...winner});
     const isStored = isSameVersion(winner, record);
@@ -122,7 +143,11 @@ function resolveRecords({records, parents}, storedRecords, now) {
   function insertAbsentParent(table, record) {
     const isPresent =
       writes[table].has(record.id) || storedRecords[table].has(record.id);
-    if (!isPresent && hasParent(table, record)) {
+    if (
+      !isPresent &&
+      hasParent(table, record) &&
+      reserveBytes(getRecordSize(record))
+    ) {
       writes[table].set(record.id, record);
     }
   }
@@ -158,15 +183,18 @@ function resolveRecords({records, parents}, storedRecords, now) {
 /**
  * Resolves `push` (from `parsePush`) against `storedRecords`, a `Map` by id for each table, in
  * which an image also has `uploadRequired`. `previousCursor` is the user's highest
- * `serverUpdatedAt`. Returns the `records` to upsert, the `copies` to insert if absent, and the
- * `response` without its `epoch`.
+ * `serverUpdatedAt`, and `recordByteCount` the quota in use. Returns the `records` to upsert,
+ * their `addedByteCount`, the `copies` to insert if absent, and the `response` without its `epoch`.
  */
-export function planPush(push, {storedRecords, previousCursor, now}) {
-  const {writes, copies, results, pullRequired} = resolveRecords(
-    push,
+export function planPush(
+  push,
+  {storedRecords, previousCursor, recordByteCount, now},
+) {
+  const {writes, copies, results, pullRequired} = resolveRecords(push, {
     storedRecords,
+    recordByteCount,
     now,
-  );
+  });
   const records = mapTables(table => [...writes[table].values()]);
 
   let latestCursor = previousCursor;
@@ -190,8 +218,17 @@ export function planPush(push, {storedRecords, previousCursor, now}) {
       Object.assign(result, {serverUpdatedAt, uploadRequired});
     }
   }
+  const addedByteCount = sumBy(SYNC_TABLES, table =>
+    sumBy(
+      records[table],
+      record =>
+        getRecordSize(record) -
+        getRecordSize(storedRecords[table].get(record.id)),
+    ),
+  );
   return {
     records,
+    addedByteCount,
     copies,
     response: {results, previousCursor, latestCursor, pullRequired},
   };

@@ -1,5 +1,6 @@
-import {snakeCase} from 'es-toolkit';
+import {snakeCase, sumBy} from 'es-toolkit';
 import {mapTables, SYNC_TABLES} from '../../common/sync_schemas.js';
+import {buildRecordSizeSql} from './quota.js';
 
 const SHARED_FIELD_TYPES = {
   id: 'uuid',
@@ -109,13 +110,21 @@ export async function countChangedRecords(client, userId, since) {
 }
 
 async function writeRecords(client, userId, sql, records) {
-  if (records.length > 0) {
-    await client.query(sql, [userId, JSON.stringify(records)]);
+  if (records.length === 0) {
+    return [];
   }
+  const {rows} = await client.query(sql, [userId, JSON.stringify(records)]);
+  return rows;
 }
 
 export const upsertRecords = (client, userId, table, records) =>
   writeRecords(client, userId, UPSERT_SQL[table], records);
 
-export const insertAbsentRecords = (client, userId, table, records) =>
-  writeRecords(client, userId, `${INSERT_SQL[table]} DO NOTHING`, records);
+/** Resolves to the total size of the records that were absent. */
+export async function insertAbsentRecords(client, userId, table, records) {
+  const sql = `${INSERT_SQL[table]} DO NOTHING RETURNING ${buildRecordSizeSql(table)} AS size`;
+  return sumBy(
+    await writeRecords(client, userId, sql, records),
+    ({size}) => size,
+  );
+}

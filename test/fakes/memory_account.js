@@ -1,18 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {cloneDeep} from 'es-toolkit';
+import {isPermanentlyDeleted} from '../../common/conflicts.js';
 import {TOMBSTONE_RETENTION_DAYS} from '../../common/limits.js';
 import {mapTables, SYNC_TABLES} from '../../common/sync_schemas.js';
 import {DAY_MS} from '../../common/time.js';
 import {buildPullPage} from '../../server/sync/pull_page.js';
 import {
   getNextCursor,
-  isPermanentlyDeleted,
   parsePush,
   planPush,
 } from '../../server/sync/push_plan.js';
 import {createEmitter} from '../../src/utils/emitter.js';
 
-/** One user's data in the in-memory server. */
+/** One user's data in the in-memory server, which keeps no quota. */
 export class MemoryAccount {
   userId = randomUUID();
   epoch = randomUUID();
@@ -39,6 +39,7 @@ export class MemoryAccount {
     const plan = planPush(parsePush(body), {
       storedRecords: records,
       previousCursor: latestCursor,
+      recordByteCount: 0,
       now,
     });
     for (const table of SYNC_TABLES) {

@@ -14,6 +14,8 @@ import {
 } from './support/sync_records.js';
 
 const LATER = {updatedAt: BASE_TIME + 1000};
+const DELETION = {deletedAt: 1, deletionReason: 'user'};
+const PERMANENT_DELETION = {deletedAt: 1, deletionReason: 'permanent'};
 
 const omitServerFields = record => omit(record, ['serverUpdatedAt']);
 
@@ -81,10 +83,19 @@ describeContract('POST /sync/push', backend => {
       {status: 'stored', text: 'original', copies: ['unseen']},
     ],
     'a deletion that loses to an edit is not copied': [
-      [
-        {deletedAt: 1, deletionReason: 'user'},
-        {text: 'kept', ...LATER},
-      ],
+      [DELETION, {text: 'kept', ...LATER}],
+      {status: 'stored', text: 'kept', copies: []},
+    ],
+    'a permanent deletion beats a later deletion that arrives second': [
+      [PERMANENT_DELETION, {...DELETION, ...LATER}],
+      {status: 'superseded', text: '', copies: []},
+    ],
+    'a permanent deletion beats a later deletion that arrives first': [
+      [{...DELETION, ...LATER}, PERMANENT_DELETION],
+      {status: 'stored', text: '', copies: []},
+    ],
+    'a permanent deletion loses to a later edit': [
+      [PERMANENT_DELETION, {text: 'kept', ...LATER}],
       {status: 'stored', text: 'kept', copies: []},
     ],
   };
@@ -249,5 +260,13 @@ describeContract('POST /sync/push', backend => {
       deleteRecord(entry, 'phone', {deletionReason: 'permanent'}),
     ]);
     assert.deepEqual(result, {status: 'stored', text: '', copies: []});
+  });
+
+  test('keeps the text of an entry that was imported after its permanent deletion, then deleted', async () => {
+    const result = await pushVersions(entry => {
+      const tombstone = editRecord(entry, 'phone', PERMANENT_DELETION);
+      return [tombstone, deleteRecord(tombstone, 'laptop', {text: 'imported'})];
+    });
+    assert.deepEqual(result, {status: 'stored', text: 'imported', copies: []});
   });
 });

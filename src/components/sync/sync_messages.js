@@ -77,6 +77,8 @@ const STATUS_MESSAGES = {
 
 const REJECTION_REASONS = {
   quota_exceeded: 'Your photo storage is full. Delete some photos for good.',
+  record_quota_exceeded:
+    'Your sync storage is full. Delete some notes for good.',
   unreadable_file: 'The photo can’t be read. Attach it again.',
   missing_parent: 'It syncs once the entry or note that holds it does.',
 };
