@@ -199,6 +199,25 @@ test('tabs share one sync loop and its status', async ({
   await expectRowTexts(otherPage, ['first', 'second']);
 });
 
+test('the status line and Sync now work by keyboard and keep the focus', async ({
+  page,
+  context,
+}) => {
+  await signInAndSync(page);
+  await context.route('**/sync/push', route => route.abort());
+  await typeLines(page, ['one']);
+  await expect(getStatusLine(page)).toHaveText('Offline — 1 change waiting');
+
+  await getStatusLine(page).press('Enter');
+  await getButton(page, 'Sync now').press('Space');
+  await expect(page.getByText('Couldn’t sync.')).toBeVisible();
+  await context.unrouteAll();
+  await page.keyboard.press('Enter');
+
+  await expectPendingCount(page, '0 changes');
+  await expect(getButton(page, 'Sync now')).toBeFocused();
+});
+
 test('a free writer sees no sync status and calls no API route', async ({
   page,
 }) => {
