@@ -12,6 +12,7 @@ export const Settings = FeatureStore.named('Settings')
     includeTsText: true,
     includeTsImage: true,
     includeTsPdf: true,
+    includeTsLink: true,
     hasLaunched: false,
   })
   .views(self => ({
