@@ -48,8 +48,10 @@ const buildImageCountUpdate = entryIdsSql => `
   WHERE id IN (${entryIdsSql});`;
 
 export default [
+  // `insertionId` is never reused, so it tells which notes were stored after a sign-out.
   `CREATE TABLE notes (
-    id TEXT PRIMARY KEY NOT NULL,
+    insertionId INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
     createdAt INTEGER NOT NULL,
     ${VERSION_COLUMNS}
   )`,
