@@ -77,7 +77,7 @@ const UPSERT_IMAGES_SQL = buildUpsertSql('images', ['localPath']);
 const INSERT_PARENT_NOTES_SQL = `
   INSERT INTO notes (id, createdAt, updatedAt, versionId, rev, dirty)
   SELECT ${['noteId', 'createdAt', 'updatedAt', 'versionId'].map(selectField)}, 1, 1
-  FROM json_each(?) AS item WHERE true
+  FROM json_each(?) AS item WHERE ${selectField('noteId')} NOT IN (SELECT id FROM notes)
   ON CONFLICT (id) DO NOTHING`;
 
 const RANDOM_UUID_SQL = `lower(format('%s-%s-4%.3s-8%.3s-%s', ${[
@@ -98,7 +98,8 @@ const INSERT_CONFLICT_COPIES_SQL = `
   WHERE deletedAt IS NULL AND ${IS_UNCOMMITTED_SQL}
     AND versionId IS NOT ${selectField('readVersionId')}
     AND ${selectInstanceId('versionId')} <> ${selectInstanceId(selectField('versionId'))}
-    AND instr(${selectField('text')}, text) = 0`;
+    AND instr(${selectField('text')}, text) = 0
+  RETURNING id`;
 
 function buildStatements(sqlList, records, ...otherParams) {
   if (records.length === 0) {
@@ -112,7 +113,8 @@ function buildStatements(sqlList, records, ...otherParams) {
  * Builds one batch that stores local changes with their tags, search rows and outbox rows.
  * Each record holds `id`, its `CONTENT_COLUMNS` (absent means null), `updatedAt`, a new
  * `versionId`, and in `readVersionId` the version that its writer last read. An entry creates
- * its note row if that is absent, and never updates it.
+ * its note row if that is absent, and never updates it. The only result rows are the ids of the
+ * conflict copies that the batch creates.
  */
 export function buildLocalWriteStatements(
   {notes, entries, images},

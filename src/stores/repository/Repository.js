@@ -15,7 +15,11 @@ const INSTANCE_ID_LENGTH = 12;
 // A running tab rewrites or removes its recovery log sooner, and keeps the database meanwhile.
 const REPLAY_DELAY_MS = 1000;
 
-function createChangeEvent(source, {notes, entries, images}) {
+function createChangeEvent(
+  source,
+  {notes, entries, images},
+  hasConflictCopies,
+) {
   const noteIds = [
     ...notes.map(({id}) => id),
     ...entries.map(({noteId}) => noteId),
@@ -29,6 +33,12 @@ function createChangeEvent(source, {notes, entries, images}) {
     // An image record names neither its note nor its previous entry.
     noteIds: images.length > 0 ? null : [...new Set(noteIds)],
     entryIds: [...new Set(entryIds)],
+    hasDeletions:
+      source !== 'autosave' ||
+      hasConflictCopies ||
+      [notes, entries, images].some(records =>
+        records.some(({deletedAt}) => deletedAt),
+      ),
   };
 }
 
@@ -51,6 +61,11 @@ export class Repository {
       this.#writePendingChanges(changes, acknowledgeWrite),
     onOverdue: () => this.#writeRecoveryLog(),
   });
+  // A write of this tab ends the delay, so that it is stored after the logged changes.
+  #scheduleReplay = debounce(() => {
+    this.#recoveryLog.requestReplay();
+    this.flush();
+  }, REPLAY_DELAY_MS);
 
   constructor(services) {
     this.#services = services;
@@ -80,18 +95,14 @@ export class Repository {
       databaseName,
       instanceId: this.#instanceId,
     });
-    const scheduleReplay = debounce(() => this.flush(), REPLAY_DELAY_MS);
     this.#subscriptions = [
-      scheduleReplay.cancel,
+      this.#scheduleReplay.cancel,
       lifecycle.subscribe(state =>
         state === 'background'
           ? this.flushBeforeExit()
-          : scheduleReplay.flush(),
+          : this.#scheduleReplay.flush(),
       ),
-      recoveryStorage.subscribe(() => {
-        this.#recoveryLog.requestReplay();
-        scheduleReplay();
-      }),
+      recoveryStorage.subscribe(this.#scheduleReplay),
       changeChannel.subscribe(message => {
         if (
           message.type === 'records' &&
@@ -120,6 +131,7 @@ export class Repository {
    * columns and, if it was read from the database, the `versionId` that it had then.
    */
   queueChanges(changes) {
+    this.#scheduleReplay.flush();
     this.#autosave.queueChanges(this.#assignVersions(changes));
   }
 
@@ -156,16 +168,22 @@ export class Repository {
   }
 
   /**
-   * Calls `listener({source, noteIds, entryIds})` after each committed change. `source` is
+   * Calls `listener({source, noteIds, entryIds, hasDeletions})` after each commit. `source` is
    * `autosave`, `local` (`saveChanges`), `recovery`, `tab` or `sync`. A null id list means any id.
+   * `hasDeletions` is false only for an autosave that stored no tombstone and no conflict copy.
    */
   subscribe(listener) {
     return this.#changeEmitter.subscribe(listener);
   }
 
   /** Announces a committed change to the listeners in this tab and in the others. */
-  publishChange({source, noteIds = null, entryIds = null}) {
-    const event = {source, noteIds, entryIds};
+  publishChange({
+    source,
+    noteIds = null,
+    entryIds = null,
+    hasDeletions = true,
+  }) {
+    const event = {source, noteIds, entryIds, hasDeletions};
     this.#services.changeChannel.postMessage({
       type: 'records',
       databaseName: this.#databaseName,
@@ -175,6 +193,7 @@ export class Repository {
   }
 
   async #requireFlush() {
+    this.#scheduleReplay.flush();
     if (!(await this.flush())) {
       throw new Error('Pending autosave changes could not be written');
     }
@@ -208,9 +227,11 @@ export class Repository {
         ? buildLocalWriteStatements(changes)
         : buildAutosaveStatements(changes);
     if (statements.length > 0) {
-      await this.database.executeBatch(statements);
+      const results = await this.database.executeBatch(statements);
       onCommit?.();
-      this.publishChange(createChangeEvent(source, changes));
+      this.publishChange(
+        createChangeEvent(source, changes, results.flat().length > 0),
+      );
     }
   }
 
