@@ -3,8 +3,9 @@ import {splitGraphemes} from 'unicode-segmenter/grapheme';
 // In UTF-16 code units, each of at most 3 UTF-8 bytes; file systems allow 255 bytes.
 const MAX_BASE_NAME_LENGTH = 70;
 // Path syntax, characters that Windows rejects, URL syntax, controls and bidirectional overrides.
+// expo-file-system does not encode square brackets, and `java.net.URI` rejects them in a path.
 const UNSAFE_CHARACTER_PATTERN =
-  /[/\\:*?"<>|#%\p{Cc}\p{Cs}\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu;
+  /[/\\:*?"<>|#%^[\]\p{Cc}\p{Cs}\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 
 /** Turns the user's `title` into a file name, without extension, that is valid everywhere. */

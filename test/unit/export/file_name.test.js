@@ -6,6 +6,7 @@ test.each([
   ['../../etc/passwd', 'etc passwd.pdf'],
   ['会議の議事録 🎉', '会議の議事録 🎉.pdf'],
   ['invoice\u202efdp.exe', 'invoice fdp.exe.pdf'],
+  ['[draft] Plan', 'draft Plan.pdf'],
   ['CON', 'Note CON.pdf'],
   ['Wait...', 'Wait.pdf'],
   ['???', 'Note.pdf'],
@@ -25,6 +26,15 @@ test('keeps any name within one path segment of 255 bytes', () => {
     ),
     {seed: 4},
   );
+});
+
+test('gives a file URL without the characters that `java.net.URI` rejects', () => {
+  for (let code = 0; code < 128; code++) {
+    const name = createFileName(`a${String.fromCharCode(code)}b`, 'pdf');
+    expect(new URL(`file:///${name}`).pathname).toMatch(
+      /^\/[\w%.~!$&'()*+,;=@-]+$/,
+    );
+  }
 });
 
 test('numbers several files so that they sort in order', () => {
