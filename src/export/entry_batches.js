@@ -1,26 +1,27 @@
+import {sumBy} from 'es-toolkit/math/sumBy';
+
+const ENTRY_MEASURES = {
+  entryCount: () => 1,
+  textLength: ({text}) => text.length,
+  imageCount: ({images}) => images.length,
+  imageByteCount: ({images}) => sumBy(images, image => image.bytes),
+};
+
 /**
- * Returns the entries from `startIndex` that stay within `limits` (`{entryCount, textLength,
- * imageCount}`), and always at least one.
+ * Returns the entries from `startIndex` that stay within `limits`, and always at least one.
+ * `limits` holds a maximum total for any of the keys of `ENTRY_MEASURES`.
  */
 export function takeEntryBatch(entries, startIndex, limits) {
-  const batch = [];
-  let textLength = 0;
-  let imageCount = 0;
-  for (const entry of entries.slice(
-    startIndex,
-    startIndex + limits.entryCount,
-  )) {
-    textLength += entry.text.length;
-    imageCount += entry.images.length;
-    if (
-      batch.length > 0 &&
-      (textLength > limits.textLength || imageCount > limits.imageCount)
-    ) {
-      break;
+  const remainders = {...limits};
+  for (let index = startIndex; index < entries.length; index++) {
+    for (const name of Object.keys(limits)) {
+      remainders[name] -= ENTRY_MEASURES[name](entries[index]);
+      if (remainders[name] < 0) {
+        return entries.slice(startIndex, Math.max(index, startIndex + 1));
+      }
     }
-    batch.push(entry);
   }
-  return batch;
+  return entries.slice(startIndex);
 }
 
 export function splitIntoBatches(entries, limits) {

@@ -13,6 +13,9 @@ export const FILE_LIMITS = {
   entryCount: 2000,
   textLength: 300_000,
   imageCount: 30,
+  // Android's WebView loads the page as a base64 URL of at most 20 MiB, so photos are encoded
+  // twice. This leaves room for the fonts and the markup of `textLength` characters.
+  imageByteCount: Platform.OS === 'android' ? 7_500_000 : Infinity,
 };
 
 // Android rejects a concurrent conversion, and iOS drops the promise of the earlier one.

@@ -1,10 +1,7 @@
 export {loadFontCss} from './font_css';
 
-export const FILE_LIMITS = {
-  entryCount: Infinity,
-  textLength: Infinity,
-  imageCount: Infinity,
-};
+/** A print job holds any amount of content. */
+export const FILE_LIMITS = {};
 
 export const getMarginMode = () =>
   'CSSMarginRule' in window ? 'marginBoxes' : 'padding';

@@ -38,7 +38,11 @@ export async function shareFiles(files) {
     }
     urls.push(file.uri);
   }
-  return openShareSheet({urls, type: files[0].mimeType});
+  // On Android, `urls` always sends ACTION_SEND_MULTIPLE, which fewer apps accept.
+  return openShareSheet({
+    ...(urls.length === 1 ? {url: urls[0]} : {urls}),
+    type: files[0].mimeType,
+  });
 }
 
 /** Opens the share sheet for `text` as a message. Resolves to `shared` or `cancelled`. */

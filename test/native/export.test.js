@@ -8,6 +8,7 @@ import {generatePDF} from 'react-native-html-to-pdf';
 import {getCountry} from 'react-native-localize';
 import {mockShareSheet} from 'react-native-share';
 import {captureRef} from 'react-native-view-shot';
+import {MAX_IMAGE_BYTES} from '../../common/limits';
 import {THEMES} from '../../common/themes';
 import {buildSession} from '../fakes/account_services';
 import {createMemoryLinks} from '../fakes/memory_links';
@@ -113,6 +114,10 @@ test('converts a self-contained page in the theme and paper of the device', asyn
   expect(getSharedFiles().map(file => file.name)).toEqual([
     'Visit 1 2 knee.pdf',
   ]);
+  expect(mockShareSheet.mock.lastCall[0]).toMatchObject({
+    url: getSharedFiles()[0].uri,
+    type: 'application/pdf',
+  });
   expect([store.settings.includeTsPdf, store.settings.includeTsText]).toEqual([
     false,
     true,
@@ -140,6 +145,28 @@ test('splits a very long PDF into files that each start with a date', async () =
   ]);
   expect(contents.every(html => html.includes(DATE))).toBe(true);
   expect(contents.join('').split('é')).toHaveLength(350_001);
+});
+
+test('keeps each page of photos within the data URL limit of the Android WebView', async () => {
+  const store = await renderApp();
+  const localPath = await store.repository.imageFiles.writeImage(
+    'photo',
+    new Uint8Array(MAX_IMAGE_BYTES),
+  );
+  const entries = buildEntries(Array(20).fill('Slide')).map(entry => ({
+    ...entry,
+    images: [buildImage(entry, {localPath, bytes: MAX_IMAGE_BYTES})],
+  }));
+  act(() =>
+    store.exporter.openSheet({title: '#log', loadEntries: async () => entries}),
+  );
+  await advanceTime(100);
+  await submitExport('Share PDF');
+
+  const urlLengths = getSharedFiles().map(file => (file.size * 4) / 3);
+  expect(urlLengths.map(length => length < 20 * 2 ** 20)).toEqual(
+    Platform.OS === 'android' ? [true, true] : [false],
+  );
 });
 
 test('stays open without a message when the share sheet is cancelled', async () => {

@@ -4,6 +4,9 @@ import {File, Paths} from 'expo-file-system';
 export const mockShareSheet = jest.fn(async () => ({success: true}));
 
 async function open({failOnCancel = true, ...options}) {
+  if (options.url) {
+    options.urls = [options.url];
+  }
   for (const url of options.urls ?? []) {
     if (!url.startsWith(Paths.cache.uri) || !new File(url).exists) {
       throw new Error(`Failed to find configured root that contains ${url}`);
