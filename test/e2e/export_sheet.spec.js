@@ -5,6 +5,7 @@ import {BASE_TIME, buildEntries} from '../support/records.js';
 import {expect, getButton, openAppWithRecords, test} from './support/app.js';
 import {getEntryRow, openNewNote} from './support/editor.js';
 import {
+  capturePrintJob,
   chooseDays,
   chooseOptions,
   exportImages,
@@ -173,6 +174,18 @@ test('works with the keyboard alone, and closes on browser Back', async ({
   await openExportSheet(page);
   await page.goBack();
   await expect(getExportSheet(page)).toBeHidden();
+});
+
+test('keeps the focus and prints again after the print dialog closes', async ({
+  page,
+}) => {
+  await openNote(page, INTERVIEW);
+  await openExportSheet(page);
+  const {html} = await capturePrintJob(page);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByTestId('export-submit')).toBeFocused();
+  expect((await capturePrintJob(page)).html).toBe(html);
+  await expect(page.locator('iframe')).toHaveCount(1);
 });
 
 test.describe('offline', () => {

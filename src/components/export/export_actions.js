@@ -4,6 +4,7 @@ import {AppText} from '../app_text';
 import {Button} from '../controls/button';
 import {ProgressBar} from '../feedback/progress_bar';
 import {useStore} from '../store_context';
+import {TOUCH_TARGET_SIZE} from '../theme/metrics';
 
 const HINTS = {
   text: 'Plain text, without photos.',
@@ -15,8 +16,11 @@ const HINTS = {
 const usesPrintDialog = format => format === 'pdf' && Platform.OS === 'web';
 
 function getSubmitLabel({format, linkUrl}, hasShareSheet) {
+  if (linkUrl) {
+    return hasShareSheet ? 'Share link' : 'Copy link';
+  }
   if (format === 'link') {
-    return linkUrl ? 'Share link' : 'Create link';
+    return 'Create link';
   }
   if (usesPrintDialog(format)) {
     return 'Save as PDF';
@@ -33,74 +37,101 @@ function getHint({format, linkUrl}) {
     : HINTS[format];
 }
 
-/** The footer of the Export sheet: its buttons, or the progress of the running export. */
+const ExportStatus = observer(({session}) => (
+  <View style={styles.status}>
+    {session.progress ? (
+      <>
+        <ProgressBar {...session.progress} style={styles.statusContent} />
+        <Button
+          variant="plain"
+          label="Cancel"
+          onPress={() => session.cancelExport()}
+        />
+      </>
+    ) : (
+      <View style={[styles.statusContent, styles.hint]}>
+        {session.linkUrl && (
+          <AppText
+            testID="share-link-url"
+            variant="detail"
+            selectable
+            isCentered>
+            {session.linkUrl}
+          </AppText>
+        )}
+        <AppText
+          aria-live="polite"
+          variant="caption"
+          color="secondaryText"
+          isCentered>
+          {getHint(session)}
+        </AppText>
+      </View>
+    )}
+  </View>
+));
+
+/** The footer of the Export sheet. Its main button stays mounted, to keep the keyboard focus. */
 export const ExportActions = observer(({session, onSubmit}) => {
   const hasShareSheet = useStore().services.share.hasShareSheet();
   const {format, isEmpty, linkUrl, progress} = session;
+  const isBusy = progress !== null;
+  const canCopy = format === 'text' || (linkUrl && hasShareSheet);
   // The share sheets of desktop systems cannot save a file.
   const canDownload =
     format === 'image' && hasShareSheet && Platform.OS === 'web';
-  const canSubmit = !linkUrl || hasShareSheet;
   return (
     <>
-      {linkUrl && (
-        <AppText testID="share-link-url" variant="detail" selectable isCentered>
-          {linkUrl}
-        </AppText>
-      )}
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        color="secondaryText"
-        isCentered>
-        {getHint(session)}
-      </AppText>
-      {progress ? (
-        <View style={styles.row}>
-          <ProgressBar {...progress} style={styles.main} />
+      <ExportStatus session={session} />
+      <View style={styles.buttons}>
+        {canCopy && (
           <Button
             variant="secondary"
-            label="Cancel"
-            onPress={() => session.cancelExport()}
+            label={`Copy ${format}`}
+            disabled={isEmpty || isBusy}
+            style={styles.button}
+            onPress={() => session.copyOutput()}
           />
-        </View>
-      ) : (
-        <View style={styles.row}>
-          {(format === 'text' || linkUrl) && (
-            <Button
-              variant={canSubmit ? 'secondary' : 'primary'}
-              label={`Copy ${format}`}
-              disabled={isEmpty}
-              style={styles.button}
-              onPress={() => session.copyOutput()}
-            />
-          )}
-          {canDownload && (
-            <Button
-              variant="secondary"
-              label="Download"
-              disabled={isEmpty}
-              style={styles.button}
-              onPress={() => onSubmit({prefersDownload: true})}
-            />
-          )}
-          {canSubmit && (
-            <Button
-              testID="export-submit"
-              label={getSubmitLabel(session, hasShareSheet)}
-              disabled={isEmpty}
-              style={styles.button}
-              onPress={() => onSubmit()}
-            />
-          )}
-        </View>
-      )}
+        )}
+        {canDownload && (
+          <Button
+            variant="secondary"
+            label="Download"
+            disabled={isEmpty || isBusy}
+            style={styles.button}
+            onPress={() => onSubmit({prefersDownload: true})}
+          />
+        )}
+        <Button
+          testID="export-submit"
+          label={getSubmitLabel(session, hasShareSheet)}
+          disabled={isEmpty}
+          isBusy={isBusy}
+          style={styles.button}
+          onPress={() =>
+            linkUrl && !hasShareSheet ? session.copyOutput() : onSubmit()
+          }
+        />
+      </View>
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
-  main: {flex: 1, marginRight: 8},
+  // Takes over the footer's spacing, so that a hint and a touch target have the same height.
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    marginVertical: -8,
+  },
+  statusContent: {flex: 1},
+  hint: {
+    justifyContent: 'center',
+    gap: 4,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: 8,
+  },
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   button: {flexGrow: 1, paddingHorizontal: 12},
 });
