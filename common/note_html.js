@@ -42,9 +42,13 @@ function renderPhoto(image, imageCount, {getImageUri, isWebPage}) {
     return `<div class="missing" style="width:${width}px;height:${height}px">${MISSING_PHOTO_LABEL}</div>`;
   }
   const attributes = `src="${uri}" width="${width}" height="${height}" alt="Photo"`;
-  return isWebPage
-    ? `<a href="${uri}"><img ${attributes} loading="lazy"></a>`
-    : `<img ${attributes}>`;
+  if (!isWebPage) {
+    return `<img ${attributes}>`;
+  }
+  // Several photos shrink with a narrow column, so that they keep their rows.
+  const maxWidthPercentage =
+    imageCount > 1 ? Math.floor((1000 * width) / PHOTO_COLUMN_WIDTH) / 10 : 100;
+  return `<a href="${uri}" style="max-width:${maxWidthPercentage}%"><img ${attributes} loading="lazy"></a>`;
 }
 
 function renderRow({entry: {time, text, images}, day, sourceTitle}, options) {

@@ -1,5 +1,6 @@
 import {getCssFontFamily} from '../../common/fonts.js';
 import {renderDocument, renderNoteHtml} from '../../common/note_html.js';
+import {LAYOUT} from '../../common/snapshot.js';
 import {THEMES} from '../../common/themes.js';
 
 const MARK_URL = '/icons/favicon.svg';
@@ -10,6 +11,7 @@ const buildScreenCss = theme => `
 @media screen {
   main, footer { max-width: 720px; margin: 0 auto; }
   body { padding: clamp(24px, 6vw, 72px) 16px 24px; }
+  .photos { gap: min(${LAYOUT.photoGap}px, 1.25vw) min(${LAYOUT.photoGap}px, 1.5%); }
   footer {
     display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; column-gap: 16px;
     margin-top: 48px; padding-top: 8px; border-top: 1px solid ${theme.border};

@@ -22,7 +22,8 @@ async function copyLink(page) {
 
 async function createLink(page) {
   await chooseOptions(page, 'Link');
-  await getButton(page, 'Create link').click();
+  await getButton(page, 'Create link').press('Enter');
+  await expect(getButton(page, 'Copy link')).toBeFocused();
   return copyLink(page);
 }
 
@@ -46,7 +47,7 @@ test('publishes the chosen days as a page, until the link is revoked', async ({
         createdAt: BASE_TIME + DAY_MS,
       },
     ],
-    {isPro: true, theme: 'paper', photoIndexes: [1]},
+    {isPro: true, theme: 'paper', photoIndexes: [1, 1]},
   );
   await openExportSheet(page);
   await chooseDays(page, ['Friday, 8 January 2027']);
@@ -57,9 +58,10 @@ test('publishes the chosen days as a page, until the link is revoked', async ({
   await expect(viewer.getByRole('heading')).toHaveText(
     'Friday, 8 January 2027',
   );
-  await expect(viewer.getByAltText('Photo')).toHaveJSProperty(
-    'naturalWidth',
-    800,
+  const photos = viewer.getByAltText('Photo');
+  await expect(photos.nth(1)).toHaveJSProperty('naturalWidth', 800);
+  expect((await photos.nth(1).boundingBox()).y).toBe(
+    (await photos.nth(0).boundingBox()).y,
   );
   await expect(viewer.locator('html')).toHaveJSProperty('scrollWidth', 390);
   await expectNoViolations(viewer);
