@@ -17,7 +17,7 @@ async function readText(file) {
   const bytes = await file.readBytes(0, file.size);
   if (bytes.includes(0)) {
     throw new FileError(
-      'This file has NUL bytes, so it is damaged, not text, or not in UTF-8. If it is a text file, save it with the UTF-8 encoding and try again.',
+      'This file has NUL bytes, so it is damaged, encrypted, not text, or not in UTF-8. If it is a text file, save it with the UTF-8 encoding and try again.',
     );
   }
   try {

@@ -107,7 +107,11 @@ function createLineParser({format, allowsBareDate, codeLines, nameDate}) {
   }
   if (format === 'jrnl') {
     const options = {parseDate: memoize(parseDate), allowsBareDate};
-    return ({text}) => parseJrnlLine(text, options);
+    // Where entries start without brackets, a date in brackets is quoted text.
+    return ({text}) =>
+      allowsBareDate && /^\s*\[/.test(text)
+        ? {text}
+        : parseJrnlLine(text, options);
   }
   return line => {
     if (codeLines.has(line)) {

@@ -80,6 +80,14 @@ describe('jrnl', () => {
     ]);
   });
 
+  test('of version 1 keeps a quoted chat log in its entry', async () => {
+    await importLines('j.txt', '2027-01-31 21:15 a', '[2019-08-03 12:55] b');
+    expect(await readLines()).toEqual([
+      '01-31 21:15 a',
+      '01-31 21:15 [2019-08-03 12:55] b',
+    ]);
+  });
+
   test.each([
     [
       '2027-01-31_snow.md',
