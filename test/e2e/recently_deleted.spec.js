@@ -1,3 +1,4 @@
+import {AxeBuilder} from '@axe-core/playwright';
 import {expect, getButton, openApp, test} from './support/app.js';
 
 const TITLE = 'Checkout timeouts in production';
@@ -33,6 +34,23 @@ test('shows a deleted note with its times and images, and restores it', async ({
   await getButton(dialog, 'Restore').click();
   await expect(getNoteRow(page)).toContainText('07:58 · 8 entries');
   await expect(page.getByText('Nothing deleted')).toBeVisible();
+});
+
+test('has no accessibility violations in a deleted note that scrolls', async ({
+  page,
+}) => {
+  await page
+    .getByTestId('note-row')
+    .filter({hasText: 'standups', visible: true})
+    .hover();
+  await getButton(page, 'Delete').click();
+  await page.setViewportSize({width: 640, height: 400});
+  await page.getByTestId('deleted-row').getByText('standups').click();
+  await page.getByRole('dialog').waitFor();
+  const {violations} = await new AxeBuilder({page})
+    .withTags(['wcag2a', 'wcag2aa'])
+    .analyze();
+  expect(violations).toEqual([]);
 });
 
 test('deletes everything for good after a confirmation', async ({page}) => {

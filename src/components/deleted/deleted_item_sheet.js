@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {Platform, View} from 'react-native';
 import {formatCount} from '../../../common/plural';
 import {readDeletedEntries} from '../../database/deleted_items';
 import {AppText} from '../app_text';
@@ -97,7 +98,10 @@ export function DeletedItemSheet({item, onClose}) {
           The entries could not be read. Close this and try again.
         </AppText>
       )}
-      <EntryExcerpt entries={state.entries} />
+      {/* The tab stop lets a keyboard scroll the entries. */}
+      <View tabIndex={Platform.select({web: 0})}>
+        <EntryExcerpt entries={state.entries} />
+      </View>
       {item.entryCount > limit && (
         <Button
           variant="plain"
