@@ -67,6 +67,17 @@ test('lists a tag across notes, newest first, from its chip', async ({
   await expect(page.getByText('No entries with #工作')).toBeVisible();
 });
 
+test('opens a tag in any script from its address', async ({page}) => {
+  await openAppWithRecords(
+    page,
+    {entries: buildEntries(['今天开会#工作'])},
+    '/tags/工作',
+  );
+  await expect(getResultRow(page, '今天开会')).toBeVisible();
+  await page.goto('/tags/100%25');
+  await expect(page.getByText('No entries with #100%')).toBeVisible();
+});
+
 test('shows recent tags for a query under two characters', async ({page}) => {
   await openAppWithRecords(page, {entries: buildBugNotes()}, '/search');
   await getSearchInput(page).fill('cr');
