@@ -1,5 +1,9 @@
 import {buildIndexStatements} from './search_index';
-import {buildTableStatements, getSyncedColumns} from './sync_tables';
+import {
+  buildTableStatements,
+  getSyncedColumns,
+  WITH_RECORDS_SQL,
+} from './sync_tables';
 
 const selectField = name => `value ->> '${name}'`;
 
@@ -11,9 +15,8 @@ function buildUpsertSql(table, {localValues = {}, localAssignments = []} = {}) {
     ...Object.values(localValues),
   ];
   const assignments = columns.map(name => `${name} = excluded.${name}`);
-  // Unless it is materialized, `value` is serialized again for every field that is read from it.
   return `
-    WITH records (value) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+    ${WITH_RECORDS_SQL}
     INSERT INTO ${table} (id, ${columns}, dirty)
     SELECT ${selectField('id')}, ${values}, 0 FROM records WHERE true
     ON CONFLICT (id) DO UPDATE SET ${[...assignments, ...localAssignments]} WHERE NOT dirty`;

@@ -1,10 +1,11 @@
 import {RECORD_TABLES} from './local_writes';
 import {DISCARD_STAGED_PULL_STATEMENTS} from './sync_state';
+import {buildTableStatements, WITH_RECORDS_SQL} from './sync_tables';
 
 const STAGED_COLUMNS = 'tableName, recordId, noteId, isDeleted, record';
 
 const buildStageSql = table => `
-  WITH records (value) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+  ${WITH_RECORDS_SQL}
   INSERT OR REPLACE INTO staged_records (${STAGED_COLUMNS})
   SELECT '${table}', value ->> 'id', value ->> '${table === 'notes' ? 'id' : 'noteId'}',
     value ->> 'deletedAt' IS NOT NULL, value
@@ -30,12 +31,7 @@ export function stagePage(database, page) {
   const {isFullPull} = page;
   const hasPurgedRows = isFullPull && !page.hasMore && page.purgeCursor > 0;
   return database.executeBatch([
-    ...RECORD_TABLES.filter(table => page.records[table].length > 0).map(
-      table => ({
-        sql: buildStageSql(table),
-        params: [JSON.stringify(page.records[table])],
-      }),
-    ),
+    ...buildTableStatements(table => page.records[table], buildStageSql),
     ...(hasPurgedRows ? STAGE_PURGED_ROWS_STATEMENTS : []),
     {
       sql: 'UPDATE sync_state SET stagedCursor = ?, stagedPurgeCursor = ?',
