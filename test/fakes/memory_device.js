@@ -29,8 +29,10 @@ function createMemoryImageStore() {
  * Creates the persistent state of one device, for tests that do not render. Each
  * `createServices()` call is one app instance on it: a launch or a browser tab.
  */
-export function createMemoryDevice() {
-  const openDatabase = memoize(_databaseName => createMemoryDriver());
+export function createMemoryDevice({databaseBytes} = {}) {
+  const openDatabase = memoize(_databaseName =>
+    createMemoryDriver(databaseBytes),
+  );
   const openImageStore = memoize(_databaseName => createMemoryImageStore());
   const recoveryItems = new Map();
   const settingItems = new Map();

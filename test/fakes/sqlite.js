@@ -5,12 +5,19 @@ const requireNatively = process
 
 let sqliteModulePromise;
 
-/** Opens a real in-memory SQLite connection with FTS5 and returns `(sql, params) => rows`. */
-export async function openSqliteConnection() {
+/** Opens real SQLite in memory, on `fileBytes` if given, and returns `(sql, params) => rows`. */
+export async function openSqliteConnection(fileBytes) {
   sqliteModulePromise ??= requireNatively('@sqlite.org/sqlite-wasm').default();
   const sqlite = await sqliteModulePromise;
   sqlite.config.warn = () => {};
-  const connection = new sqlite.oo1.DB();
+  const fileName = fileBytes ? `/${crypto.randomUUID()}` : ':memory:';
+  if (fileBytes) {
+    sqlite.capi.sqlite3_js_posix_create_file(
+      fileName,
+      new Uint8Array(fileBytes),
+    );
+  }
+  const connection = new sqlite.oo1.DB(fileName);
   return (sql, params) =>
     connection
       .selectObjects(sql, params?.length ? params : undefined)
@@ -18,8 +25,8 @@ export async function openSqliteConnection() {
 }
 
 /** Creates a database driver in memory. Writes reject while its `writeError` is set. */
-export async function createMemoryDriver() {
-  const executeSql = await openSqliteConnection();
+export async function createMemoryDriver(fileBytes) {
+  const executeSql = await openSqliteConnection(fileBytes);
   const driver = {
     writeError: null,
     executeQuery: async (sql, params) => executeSql(sql, params),
