@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useCallback} from 'react';
-import {Keyboard, Platform, StyleSheet, View} from 'react-native';
+import {Keyboard, Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {addDays, formatShortDate, getDay} from '../../../common/time';
 import {TimeGap} from '../day/time_gap';
-import {sortCells} from '../list/cell_order';
 import {ErrorView, LoadingView} from '../feedback/status_view';
+import {PagedList} from '../list/paged_list';
 import {useStore} from '../store_context';
 import {PAGE_MARGIN} from '../theme/metrics';
 import {COLUMN_STYLE} from './column_style';
@@ -15,9 +14,6 @@ import {NoteHeader} from './note_header';
 import {ResultRow} from './result_row';
 import {useRowFocus} from './use_row_focus';
 
-const IS_WEB = Platform.OS === 'web';
-const ITEM_TEST_ID = 'result-item';
-const SCROLL_ANCHORING = {disabled: true};
 // A date this recent is unambiguous without its year.
 const RECENT_DAY_COUNT = 180;
 
@@ -30,18 +26,6 @@ function formatDateLabel(day, today) {
   }
   const isRecent = day < today && day >= addDays(today, -RECENT_DAY_COUNT);
   return formatShortDate(day, isRecent ? day : today);
-}
-
-/** Gives the Tab key and screen readers the visual order, and keeps the focus on a moved row. */
-function sortItems(list) {
-  const scrollElement = list?.getScrollableNode();
-  if (scrollElement) {
-    const {activeElement} = scrollElement.ownerDocument;
-    sortCells(scrollElement, ITEM_TEST_ID);
-    if (scrollElement.contains(activeElement)) {
-      activeElement.focus({preventScroll: true});
-    }
-  }
 }
 
 const ItemList = observer(({resultList, hidesDates, header, onExitTop}) => {
@@ -68,7 +52,7 @@ const ItemList = observer(({resultList, hidesDates, header, onExitTop}) => {
   }
 
   const renderItem = ({item}) => (
-    <View testID={ITEM_TEST_ID} style={styles.column}>
+    <>
       {item.gapMs > 0 && <TimeGap durationMs={item.gapMs} />}
       {item.entry ? (
         <ResultRow
@@ -81,27 +65,23 @@ const ItemList = observer(({resultList, hidesDates, header, onExitTop}) => {
       ) : (
         <NoteHeader item={item} onToggle={toggleNote} />
       )}
-    </View>
+    </>
   );
 
   return (
-    <FlashList
+    <PagedList
       ref={listRef}
       testID="result-list"
       data={items}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
+      itemStyle={COLUMN_STYLE}
       ListHeaderComponent={header}
-      onCommitLayoutEffect={
-        IS_WEB ? () => sortItems(listRef.current) : undefined
-      }
       onEndReached={() => resultList.loadNextPage()}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
       // react-native-web treats every scroll as a drag, including those of the arrow keys.
-      keyboardDismissMode={IS_WEB ? 'none' : 'on-drag'}
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{paddingBottom: bottom + 2 * PAGE_MARGIN}}
     />
   );
@@ -127,5 +107,3 @@ export const ResultsView = observer(({resultList, children, ...listProps}) => {
   // The key starts other results at the top, with no row focused.
   return <ItemList key={source.key} resultList={resultList} {...listProps} />;
 });
-
-const styles = StyleSheet.create({column: COLUMN_STYLE});

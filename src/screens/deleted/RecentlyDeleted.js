@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {TOMBSTONE_RETENTION_DAYS} from '../../../common/limits';
 import {formatCount} from '../../../common/plural';
@@ -17,12 +16,11 @@ import {
   StatusView,
 } from '../../components/feedback/status_view';
 import {ScreenHeader} from '../../components/header/screen_header';
+import {PagedList} from '../../components/list/paged_list';
 import {Screen} from '../../components/screen';
 import {ConfirmSheet} from '../../components/sheets/confirm_sheet';
 import {useStore} from '../../components/store_context';
 import {FORM_MAX_WIDTH, PAGE_MARGIN} from '../../components/theme/metrics';
-
-const SCROLL_ANCHORING = {disabled: true};
 
 const getItemKey = item => item.key;
 
@@ -44,7 +42,7 @@ export const RecentlyDeletedScreen = observer(() => {
   useEffect(() => recentlyDeleted.observeItems(), [recentlyDeleted]);
 
   const renderItem = ({item, index}) => (
-    <View style={styles.column}>
+    <>
       {item.deletionReason !== items[index - 1]?.deletionReason && (
         <SectionLabel>{SECTION_LABELS[item.deletionReason]}</SectionLabel>
       )}
@@ -53,7 +51,7 @@ export const RecentlyDeletedScreen = observer(() => {
         onOpen={setOpenItem}
         onRestore={recentlyDeleted.restoreItem}
       />
-    </View>
+    </>
   );
 
   function renderContent() {
@@ -78,13 +76,12 @@ export const RecentlyDeletedScreen = observer(() => {
       );
     }
     return (
-      <FlashList
+      <PagedList
         data={items}
         keyExtractor={getItemKey}
         renderItem={renderItem}
         onEndReached={() => recentlyDeleted.loadNextPage()}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        itemStyle={styles.column}
         contentContainerStyle={{paddingBottom: bottom + PAGE_MARGIN}}
       />
     );
