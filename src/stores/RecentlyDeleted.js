@@ -50,7 +50,11 @@ export const RecentlyDeleted = TaskStore.named('RecentlyDeleted')
     let purgeTimer = null;
     let orphanStorageKey;
 
-    function scheduleRefresh() {
+    function scheduleRefresh({hasDeletions}) {
+      // An undo revives a listed item without `hasDeletions`.
+      if (!hasDeletions && observerCount === 0) {
+        return;
+      }
       refreshTimer ??= setTimeout(() => {
         refreshTimer = null;
         self.refreshItems();
