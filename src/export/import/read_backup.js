@@ -86,7 +86,8 @@ async function readJson(file, member, task) {
   });
   let json;
   try {
-    json = JSON.parse(parts.join(''));
+    // Emptying `parts` frees one copy of the text before the parse.
+    json = JSON.parse(parts.splice(0).join(''));
   } catch {
     throw createDamageError(`${JSON_PATH} is not valid JSON`);
   }
