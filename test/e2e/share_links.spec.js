@@ -93,6 +93,21 @@ test('publishes the chosen days as a page, until the link is revoked', async ({
   await viewer.context().close();
 });
 
+test('remembers that links omit timestamps, and publishes no time', async ({
+  page,
+  request,
+}) => {
+  await openNote(page, ['Minutes'], {isPro: true, photoIndexes: [0]});
+  await openExportSheet(page);
+  await chooseOptions(page, 'Link', {includeTimestamps: false});
+  await getButton(page, 'Close').click();
+  await openExportSheet(page);
+  const html = await (await request.get(await createLink(page))).text();
+  expect(html).toContain('Thursday, 7 January 2027');
+  expect(html).not.toMatch(/\d:\d\d/);
+  expect(html).not.toContain(String(BASE_TIME));
+});
+
 test('needs a connection, and stops working when its note is deleted', async ({
   page,
   context,

@@ -12,6 +12,7 @@ const TIMESTAMP_SETTING_NAMES = {
   text: 'includeTsText',
   image: 'includeTsImage',
   pdf: 'includeTsPdf',
+  link: 'includeTsLink',
 };
 
 /** The state of one open Export sheet. */
@@ -23,7 +24,6 @@ export class ExportSession {
   range = 'all';
   chosenDays = new Set();
   timeStyle = 'clock';
-  includeTsLink = true;
   /** Off at first, because a note's title is its first line, which the reader may not be meant to see. */
   includesNoteTitles = false;
   /** `{label, fraction}` while an output is prepared. */
@@ -46,7 +46,6 @@ export class ExportSession {
       range: observableRef,
       chosenDays: observableRef,
       timeStyle: observableRef,
-      includeTsLink: observableRef,
       includesNoteTitles: observableRef,
       progress: observableRef,
       linkUrl: observableRef,
@@ -63,9 +62,7 @@ export class ExportSession {
   }
 
   get includesTimestamps() {
-    return this.format === 'link'
-      ? this.includeTsLink
-      : this.#root.settings[TIMESTAMP_SETTING_NAMES[this.format]];
+    return this.#root.settings[TIMESTAMP_SETTING_NAMES[this.format]];
   }
 
   get allEntries() {
@@ -122,10 +119,8 @@ export class ExportSession {
 
   setIncludesTimestamps(isIncluded) {
     const settingName = TIMESTAMP_SETTING_NAMES[this.format];
-    this.updateOptions(settingName ? {} : {includeTsLink: isIncluded});
-    if (settingName) {
-      this.#root.settings.updateValues({[settingName]: isIncluded});
-    }
+    this.updateOptions({});
+    this.#root.settings.updateValues({[settingName]: isIncluded});
   }
 
   /** Adds `days` to the chosen days, or removes them if all are chosen already. */
