@@ -41,7 +41,7 @@ const ExportStatus = observer(({session}) => (
   <View style={styles.status}>
     {session.progress ? (
       <>
-        <ProgressBar {...session.progress} style={styles.statusContent} />
+        <ProgressBar {...session.progress} style={styles.progress} />
         <Button
           variant="plain"
           label="Cancel"
@@ -49,11 +49,11 @@ const ExportStatus = observer(({session}) => (
         />
       </>
     ) : (
-      <View style={[styles.statusContent, styles.hint]}>
+      <View style={styles.hint}>
         {session.linkUrl && (
           <AppText
             testID="share-link-url"
-            variant="detail"
+            variant="caption"
             selectable
             isCentered>
             {session.linkUrl}
@@ -125,8 +125,9 @@ const styles = StyleSheet.create({
     gap: 8,
     marginVertical: -8,
   },
-  statusContent: {flex: 1},
+  progress: {flex: 1, marginBottom: 12},
   hint: {
+    flex: 1,
     justifyContent: 'center',
     gap: 4,
     minHeight: TOUCH_TARGET_SIZE,
