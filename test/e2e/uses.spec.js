@@ -167,7 +167,7 @@ test('standup: reads yesterday across notes and shares today as an image', async
   await chooseDays(page, [THURSDAY]);
   await expect(page.getByTestId('export-preview')).not.toContainText('refunds');
   const images = await exportImages(page);
-  expect(images.map(({name}) => name)).toEqual(['Standups.png']);
+  expect(images.map(({name}) => name)).toEqual(['Today invoices.png']);
   expect(images[0].height).toBeLessThan(wholeNote.height);
 });
 
