@@ -4,14 +4,14 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_RECEIPT_LENGTH = 16_000;
 
 /** Parses to the normalized address, which identifies an account. */
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH)
   .pipe(z.email());
 
-export const codeSchema = z.string().regex(/^\d{6}$/, 'Expected 6 digits');
+const codeSchema = z.string().regex(/^\d{6}$/, 'Expected 6 digits');
 
 export const codeRequestSchema = z.object({email: emailSchema});
 
@@ -31,13 +31,3 @@ export const createPurchaseRequestSchema = storeNames =>
     store: z.enum(storeNames),
     receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH),
   });
-
-export const accountSchema = z.object({
-  userId: z.uuid(),
-  email: z.string(),
-  proActive: z.boolean(),
-  proExpiresAt: z.int().nullable(),
-  epoch: z.string(),
-});
-
-export const sessionSchema = accountSchema.extend({token: z.string().min(1)});

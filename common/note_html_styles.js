@@ -2,7 +2,7 @@ import {FONTS, getCssFontFamily} from './fonts.js';
 import {LAYOUT} from './snapshot.js';
 
 /** Paper sizes in points. */
-export const PAPERS = {
+const PAPERS = {
   A4: {name: 'A4', width: 595, height: 842},
   Letter: {name: 'letter', width: 612, height: 792},
 };

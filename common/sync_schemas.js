@@ -7,7 +7,7 @@ export const SYNC_TABLES = ['notes', 'entries', 'images'];
 
 /** Maximum number of records in one push, by table. */
 export const MAX_PUSH_RECORD_COUNTS = {notes: 500, entries: 500, images: 100};
-export const MAX_PULL_RECORD_COUNT = 1000;
+const MAX_PULL_RECORD_COUNT = 1000;
 /** Total entry text at which a push batch or a pull page ends, in UTF-16 code units. */
 export const MAX_BATCH_TEXT_LENGTH = 250_000;
 

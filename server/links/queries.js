@@ -3,7 +3,7 @@ import {getRangeTitle} from '../../common/snapshot.js';
 import {HttpError} from '../http/HttpError.js';
 
 /** Limits per account. Bytes count the snapshots and photos of all its links. */
-export const MAX_LINK_COUNT = 200;
+const MAX_LINK_COUNT = 200;
 export const MAX_LINK_BYTES = 500_000_000;
 
 const LINK_ID_BYTES = 16;

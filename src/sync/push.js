@@ -15,7 +15,7 @@ import {createId} from '../utils/ids';
 import {countRecords} from './SyncApi';
 
 /** Pushing a note's deletion revokes its share links, so it waits until Undo has expired. */
-export const NOTE_DELETION_DELAY_MS = UNDO_TIMEOUT_MS + 1000;
+const NOTE_DELETION_DELAY_MS = UNDO_TIMEOUT_MS + 1000;
 
 async function readBatch(database, cycleId) {
   const {records, firstDeferredAt} = await readOutboxRecords(database, {

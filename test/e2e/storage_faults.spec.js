@@ -62,15 +62,15 @@ test('keeps text and warns while storage is full, then saves it', ({baseURL}) =>
     await openNewNote(page);
     await typeLines(page, ['before']);
     await flushAutosave(page);
-    // An open access handle keeps the space that it has reserved.
-    await page.evaluate(() =>
-      globalThis.minuted.store.repository.database.close(),
-    );
     const session = await page.context().newCDPSession(page);
     await session.send('Storage.overrideQuotaForOrigin', {
       origin: baseURL,
       quotaSize: 1,
     });
+    // An open access handle keeps the space that it has reserved.
+    await page.evaluate(() =>
+      globalThis.minuted.store.repository.database.close(),
+    );
     await typeLines(page, ['while full']);
     await expect(page.getByRole('alert')).toContainText('aren’t saved yet');
     await session.send('Storage.overrideQuotaForOrigin', {origin: baseURL});

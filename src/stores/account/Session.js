@@ -103,8 +103,15 @@ export const Session = FeatureStore.volatile(() => ({
       },
       /** Stores `transition(state)`, then applies it. If storage fails, it throws and nothing changes. */
       updateState(transition) {
-        const state = transition(readStoredState());
-        self.services.recoveryStorage.setItem(STATE_KEY, JSON.stringify(state));
+        const storedState = readStoredState();
+        const state = transition(storedState);
+        // Another tab's write arrives late, and rewriting an unchanged state would revert it.
+        if (!isEqual(state, storedState)) {
+          self.services.recoveryStorage.setItem(
+            STATE_KEY,
+            JSON.stringify(state),
+          );
+        }
         self.state = state;
       },
       /** Like `updateState`, but does nothing unless `userId` is still signed in. */

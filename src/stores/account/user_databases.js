@@ -90,9 +90,7 @@ export async function moveNotes({
 /** Deletes a closed database with its image files and recovery logs. */
 export async function deleteUserDatabase(services, databaseName) {
   const {databases, imageFiles, recoveryStorage} = services;
-  await new RecoveryLog({storage: recoveryStorage, databaseName}).replayLogs(
-    noop,
-  );
+  new RecoveryLog({storage: recoveryStorage, databaseName}).removeLogs();
   const imageStore = imageFiles.openImageStore(databaseName);
   await imageStore.removeImages(await imageStore.listImages());
   await databases.deleteDatabase(databaseName);

@@ -51,6 +51,15 @@ test('free use contacts neither the server nor the store', async () => {
   expect(readStore).not.toHaveBeenCalled();
 });
 
+test('an unchanged entitlement is not stored again, so it cannot revert another tab', async () => {
+  await signIn(store, EMAIL);
+  fetch.mockClear();
+  const setItem = jest.spyOn(store.services.recoveryStorage, 'setItem');
+  await enterForeground();
+  expect(fetch).toHaveBeenCalled();
+  expect(setItem).not.toHaveBeenCalled();
+});
+
 describe('with Pro that expires in an hour', () => {
   beforeEach(async () => {
     Object.assign(entitlement, {
