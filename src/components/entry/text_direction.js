@@ -1,5 +1,3 @@
-import {StyleSheet} from 'react-native';
-
 // The Unicode blocks of right-to-left scripts, and the right-to-left mark.
 const RTL_PATTERN =
   /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
@@ -7,6 +5,11 @@ const STRONG_PATTERN = /[\p{L}\u200e\u200f]/u;
 const LAST_STRONG_PATTERN = /([\p{L}\u200e\u200f])[^\p{L}\u200e\u200f]*$/u;
 const STRONG_OR_DIGIT_PATTERN = /(\p{Nd})|[\p{L}\u200e\u200f]/u;
 const LOOKBEHIND_LENGTH = 200;
+// `direction` stops a right-to-left system language from mirroring `textAlign`.
+const DIRECTION_STYLES = {
+  ltr: {direction: 'ltr', writingDirection: 'ltr', textAlign: 'left'},
+  rtl: {direction: 'ltr', writingDirection: 'rtl', textAlign: 'right'},
+};
 
 /** Tells whether the first strongly directional character of `text` is right-to-left. */
 export function isRightToLeft(text) {
@@ -35,10 +38,4 @@ export const hasRightToLeftText = text => RTL_PATTERN.test(text);
 
 /** Returns the phone style that corresponds to `dir="auto"`, for a `Text` or `TextInput`. */
 export const getDirectionStyle = text =>
-  isRightToLeft(text) ? styles.rightToLeft : styles.leftToRight;
-
-// `direction` stops a right-to-left system language from mirroring `textAlign`.
-const styles = StyleSheet.create({
-  leftToRight: {direction: 'ltr', writingDirection: 'ltr', textAlign: 'left'},
-  rightToLeft: {direction: 'ltr', writingDirection: 'rtl', textAlign: 'right'},
-});
+  DIRECTION_STYLES[isRightToLeft(text) ? 'rtl' : 'ltr'];
