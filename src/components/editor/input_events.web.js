@@ -73,11 +73,20 @@ export function listenToInput(context, input) {
   const handleKey = createKeyHandler(context, input);
   const trackCaret = () =>
     editor.trackCaret(input.selectionStart, input.selectionEnd);
-  const insertText = text => editor.replaceText({...editor.caret, text});
 
-  function handleBeforeInput({inputType, isComposing}) {
+  function insertText(text, options) {
+    if (editor.pendingMove) {
+      editor.pendingMove.then(() => insertText(text, options));
+    } else {
+      editor.replaceText({...editor.caret, text}, options);
+    }
+  }
+
+  function handleBeforeInput({inputType, isComposing, data}) {
     if (inputType === 'insertLineBreak' || inputType === 'insertParagraph') {
       insertText('\n');
+    } else if (editor.pendingMove) {
+      insertText(data ?? '');
     } else if (inputType === 'historyUndo') {
       editor.undo();
     } else if (inputType === 'historyRedo') {
@@ -126,7 +135,7 @@ export function listenToInput(context, input) {
       event.preventDefault();
       if (text !== '') {
         trackCaret();
-        editor.replaceText({...editor.caret, text}, {isPaste: true});
+        insertText(text, {isPaste: true});
       }
     },
     focus() {
@@ -145,10 +154,10 @@ export function listenToInput(context, input) {
       if (!isKeyForNote(editor, event)) {
         return;
       }
-      context.inputRef.current.focus();
+      input.focus();
     }
     trackCaret();
-    if (handleKey(event)) {
+    if (!editor.pendingMove && handleKey(event)) {
       event.preventDefault();
     }
   }
@@ -161,7 +170,7 @@ export function listenToInput(context, input) {
       hasMousePointer() &&
       !isDialogOpen()
     ) {
-      context.inputRef.current?.focus();
+      input.focus();
     }
   }
 

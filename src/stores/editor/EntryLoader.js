@@ -1,4 +1,4 @@
-import {isEqual, partition} from 'es-toolkit';
+import {isEqual, partition, uniq} from 'es-toolkit';
 import {makeObservable, observableRef, runInAction} from 'mobx';
 import {readEntriesByIds, readNoteEntries} from '../../database/entries';
 import {createTaskQueue} from '../../utils/task_queue';
@@ -27,6 +27,7 @@ export class EntryLoader {
   #pageRequests = new Map();
   #idsEditedDuringRead = new Set();
   #unsavedIds = new Set();
+  #unreadIdLists = [];
   #storedBlankIds = new Set();
 
   constructor(editor) {
@@ -112,9 +113,15 @@ export class EntryLoader {
       return;
     }
     this.externalChangeCount++;
-    this.#runRead(() => this.#refreshEntries(changedIds)).catch(() =>
-      this.#reportReadFailure(),
-    );
+    // One read serves all the events that arrive before it starts.
+    if (this.#unreadIdLists.push(changedIds) === 1) {
+      this.#runRead(() => {
+        const idLists = this.#unreadIdLists.splice(0);
+        return this.#refreshEntries(
+          idLists.includes(null) ? null : uniq(idLists.flat()),
+        );
+      }).catch(() => this.#reportReadFailure());
+    }
   }
 
   /** Tombstones the blank entries that reads came across, and the note if it has no others. */

@@ -25,6 +25,8 @@ export class NoteEditor {
   caret = null;
   /** False in a note that was opened for reading, until a caret is placed. */
   hasCaret = true;
+  /** The promise of the read that `moveCaretToEdge` waits for; input must wait for it too. */
+  pendingMove = null;
   highlightedEntryId = null;
   isOpen = false;
 
@@ -91,6 +93,7 @@ export class NoteEditor {
 
   /** Places the caret in `row`; a null `row` means the empty line that ends the window. */
   moveCaret(row, start, end = start) {
+    this.pendingMove = null;
     this.#setCaret(row && createCaret(row, start, end));
     this.selection.clear();
     this.showCaret();
@@ -103,12 +106,18 @@ export class NoteEditor {
 
   /** Moves the caret to the start of the note (`direction` -1) or to its empty last line (1). */
   async moveCaretToEdge(direction) {
-    if (
-      !this.window.hasMore(direction) ||
-      (await this.loader.loadRemainder([direction]))
-    ) {
-      this.moveCaret(direction < 0 ? this.window.rows[0] : null, 0);
+    if (this.window.hasMore(direction)) {
+      const move = (this.pendingMove = this.loader.loadRemainder([direction]));
+      const isLoaded = await move;
+      if (this.pendingMove !== move) {
+        return;
+      }
+      this.pendingMove = null;
+      if (!isLoaded) {
+        return;
+      }
     }
+    this.moveCaret(direction < 0 ? this.window.rows[0] : null, 0);
   }
 
   /**

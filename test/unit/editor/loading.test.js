@@ -215,3 +215,26 @@ test('a deleted entry with a live image is revived from empty text', async () =>
   expect(describePage(editor)).toEqual(['09:00 new|*', '']);
   expect(await readStoredTexts(editor)).toEqual(['new']);
 });
+
+test('changes that arrive together are read with one query', async () => {
+  const {editor, store, entries} = await openNote(['A', 'B']);
+  const {repository} = store;
+  await repository.database.executeQuery(
+    'UPDATE entries SET text = lower(text)',
+  );
+  const executeQuery = jest.spyOn(repository.database, 'executeQuery');
+  entries.forEach(({id}) =>
+    repository.publishChange({source: 'sync', entryIds: [id]}),
+  );
+  await editor.loader.waitForReads();
+  expect(getTexts(editor)).toEqual(['a', 'b', '']);
+  expect(executeQuery).toHaveBeenCalledTimes(1);
+});
+
+test('a tap during a jump to the unloaded start cancels the jump', async () => {
+  const {editor} = await openNote(buildLines(150));
+  const move = editor.moveCaretToEdge(-1);
+  placeCaret(editor, 99, 0);
+  await move;
+  expect(editor.activeRow.text).toBe('line 149');
+});
