@@ -6,27 +6,28 @@ import {
   getCharacterPoint,
   getEntryInput,
   getEntryRow,
+  openNewNote,
   openStoredNote,
+  pauseReads,
   pressKeys,
   readRowTexts,
+  readStoredTexts,
 } from './support/editor.js';
 import {dragFinger} from './support/touch.js';
 
-// The list repeats its initial scroll for 100 ms.
-const INITIAL_SCROLL_MS = 300;
+// The list settles its rendered rows 100 ms after the last scroll event.
+const SCROLL_SETTLE_MS = 300;
 
 /** Opens a note with one entry per hour, the last at the end of 6 January 2027. */
-async function openLongNote(page, entryCount) {
+function openLongNote(page, entryCount) {
   const endTime = BASE_TIME - (BASE_TIME % DAY_MS);
-  const entries = await openStoredNote(
+  return openStoredNote(
     page,
     Array.from({length: entryCount}, (_, index) => ({
       text: `line ${index}${index % 7 === 5 ? ' is long'.repeat(20) : ''}`,
       createdAt: endTime - (entryCount - index) * HOUR_MS,
     })),
   );
-  await page.waitForTimeout(INITIAL_SCROLL_MS);
-  return entries;
 }
 
 const scrollBy = (page, distance) =>
@@ -85,7 +86,7 @@ test('scrolling back keeps the day in view and the rows in order and in place', 
       {intervals: [50]},
     )
     .toBeLessThan(280);
-  await page.waitForTimeout(INITIAL_SCROLL_MS);
+  await page.waitForTimeout(SCROLL_SETTLE_MS);
   const numbers = await readLineNumbers(page);
   expect(numbers[0]).toBeGreaterThan(235);
   expect(numbers).toEqual(numbers.map((_, index) => numbers[0] + index));
@@ -97,7 +98,7 @@ test('scrolling back keeps the day in view and the rows in order and in place', 
     entries: [{...entries[numbers[3]], text: changedText}],
   });
   await expect(getEntryRow(page, changedText)).toBeAttached();
-  await page.waitForTimeout(INITIAL_SCROLL_MS);
+  await page.waitForTimeout(SCROLL_SETTLE_MS);
   expect(await visibleRow.boundingBox()).toEqual(box);
 
   await page.keyboard.type('back at the caret');
@@ -146,8 +147,62 @@ test('deleting and restoring an entry far above the caret does not scroll to the
   await expect(getEntryRow(page, 'line 0')).toBeInViewport();
 });
 
+test('text typed during a jump to the unloaded start arrives there', async ({
+  page,
+}) => {
+  await openLongNote(page, 150);
+  const resumeReads = await pauseReads(page);
+  await page.keyboard.press('Control+Home');
+  await page.keyboard.type('title\nfirst ');
+  await resumeReads();
+  await expect(getEntryRow(page, 'first line 0')).toBeInViewport();
+  const texts = await readStoredTexts(page);
+  expect([texts[0], texts.at(-1)]).toEqual(['title', 'line 149']);
+});
+
+test('closing a dialog returns the focus without scrolling to the caret', async ({
+  page,
+}) => {
+  await openLongNote(page, 60);
+  await scrollBy(page, -100_000);
+  await getButton(page, 'Export').click();
+  await expect(page.getByTestId('export-submit')).toBeInViewport();
+  await page.keyboard.press('Escape');
+  await expect(getEntryInput(page)).toBeFocused();
+  await expect(getEntryRow(page, 'line 0')).toBeInViewport();
+});
+
+test('the page follows the caret and the scroll position under a paused clock', async ({
+  page,
+}) => {
+  await page.clock.install({time: BASE_TIME - HOUR_MS});
+  await page.clock.pauseAt(BASE_TIME);
+  await openNewNote(page);
+  await page.keyboard.insertText(`first\n${'middle\n'.repeat(60)}last`);
+  await expect(getEntryRow(page, 'last')).toBeInViewport();
+  await scrollBy(page, -100_000);
+  await getEntryRow(page, 'first').click();
+  await page.keyboard.type('\nsecond');
+  await expect(getEntryRow(page, 'second')).toBeInViewport();
+  await scrollBy(page, 100_000);
+  await page.clock.runFor(1000);
+  await expect(getEntryRow(page, 'last')).toBeInViewport();
+});
+
 test.describe('on a phone', () => {
   test.use(PHONE);
+
+  test('the caret stays in view when the screen rotates', async ({page}) => {
+    await openLongNote(page, 60);
+    for (const [width, height] of [
+      [844, 170],
+      [390, 844],
+    ]) {
+      await page.setViewportSize({width, height});
+      await page.waitForTimeout(SCROLL_SETTLE_MS);
+      await expect(getEntryInput(page)).toBeInViewport({ratio: 1});
+    }
+  });
 
   test('the caret stays above the keyboard, and a held finger extends the selection', async ({
     page,

@@ -6,6 +6,7 @@ import {
   getEntryInput,
   getEntryRow,
   openNewNote,
+  pauseReads,
   pressKeys,
   readCaret,
   readRows,
@@ -99,18 +100,11 @@ test('text typed while a note is still loading ends the note', async ({
 }) => {
   const texts = Array.from({length: 60}, (_, index) => `old ${index}`);
   await openAppWithRecords(page, {entries: buildEntries(texts)});
-  await page.evaluate(() => {
-    const {database} = globalThis.minuted.store.repository;
-    const {executeQuery} = database;
-    const {promise, resolve} = Promise.withResolvers();
-    globalThis.resumeReads = resolve;
-    database.executeQuery = (...args) =>
-      promise.then(() => executeQuery(...args));
-  });
+  const resumeReads = await pauseReads(page);
   await page.getByTestId('note-row').click();
   await page.keyboard.type('early\nwor');
   await expectRowTexts(page, ['early', 'wor']);
-  await page.evaluate(() => globalThis.resumeReads());
+  await resumeReads();
   await expect(getEntryRow(page, 'old 59')).toBeInViewport();
   await page.keyboard.type('ds');
   await expect(getEntryRow(page, 'words')).toBeInViewport();

@@ -1,7 +1,8 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {fireEvent, screen, within} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, TextInput} from 'react-native';
 import {DAY_MS, MINUTE_MS} from '../../common/time';
+import {getLineHeight} from '../../src/components/editor/row_metrics';
 import {
   changeInput,
   getEntryInput,
@@ -136,6 +137,33 @@ test('earlier lines leave the input when it is idle, and at once with a screen r
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
   await typeLines(['two']);
   expect(getEntryInput().props.value).not.toContain('two');
+});
+
+test('a tap moves the input before it takes the focus, so the system scrolls nowhere', async () => {
+  await seedRecords({entries: buildEntries(['A'])});
+  await openFirstNote();
+  const {focus} = TextInput.prototype;
+  focus.mockClear();
+  fireEvent.press(getEntryRows()[0]);
+  expect(focus).not.toHaveBeenCalled();
+  await advanceTime(20);
+  expect(focus).toHaveBeenCalledTimes(1);
+  expect(screen.getByTestId('entry-list')).toHaveProp(
+    'scrollsChildToFocus',
+    false,
+  );
+});
+
+test('the input shows no hidden line on the unmeasured row after a tall one', async () => {
+  await renderApp();
+  await typeText('three lines');
+  fireEvent(getRowText(0), 'layout', {
+    nativeEvent: {layout: {height: 3 * getLineHeight()}},
+  });
+  await typeText('\n');
+  expect(screen.getByTestId('input-overlay')).toHaveStyle({
+    height: getLineHeight(),
+  });
 });
 
 test('a heading opens its day and a chip its tag', async () => {

@@ -1,3 +1,6 @@
+export const isScrolledToEnd = ({scrollTop, scrollHeight, clientHeight}) =>
+  scrollTop + clientHeight >= scrollHeight - 1;
+
 /**
  * Keeps the top row in place in a browser when the rows above it change. FlashList's own
  * correction ignores scroll events for 100 ms, in which a fast scroll outruns the rendered rows.
@@ -28,7 +31,7 @@ export class ScrollAnchor {
   /** Scrolls `scrollElement` by as much as the anchored row has moved in the last commit. */
   restorePosition(scrollElement) {
     const viewport = this.#viewport;
-    const {scrollTop, scrollHeight, clientHeight} = scrollElement;
+    const {scrollTop} = scrollElement;
     // At the start of the note, a restored first entry must come into view.
     const row =
       this.#isAtStart && scrollTop === 0
@@ -37,9 +40,10 @@ export class ScrollAnchor {
     const shift = row ? viewport.getLayout(row).y - this.#rowY : 0;
     if (shift !== 0) {
       // At the end of shrinking content, the browser has already applied part of the shift.
-      const isClamped = scrollTop + clientHeight >= scrollHeight - 1;
+      const isClamped = isScrolledToEnd(scrollElement);
       scrollElement.scrollTop =
         shift + Math.max(scrollTop, isClamped ? viewport.scrollOffset : 0);
+      viewport.expectCorrection(scrollElement.scrollTop);
     }
     if (Math.abs(shift) > viewport.height / 2) {
       viewport.reportScroll(scrollElement.scrollTop);

@@ -86,17 +86,22 @@ export class Viewport {
   }
 
   handleScroll(offset) {
-    const previousOffset = this.#reportedOffset;
+    // Less than a pixel is the rounding of a requested offset.
+    const distance = Math.trunc(offset - this.#reportedOffset);
     this.scrollOffset = this.#reportedOffset = offset;
     if (!this.hasLayout) {
       return;
     }
-    if (this.#isFollowingCaret) {
-      const isLeavingCaret =
-        (this.#findCaretOffset() - offset) * (offset - previousOffset) < -1;
+    if (this.#isFollowingCaret && distance !== 0) {
+      const isLeavingCaret = (this.#findCaretOffset() - offset) * distance < -1;
       this.#isFollowingCaret = !isLeavingCaret;
     }
     this.#updateTopRow();
+  }
+
+  /** Announces a scroll to `offset` that only compensates for a layout change. */
+  expectCorrection(offset) {
+    this.#reportedOffset = offset;
   }
 
   stopFollowingCaret() {
@@ -109,7 +114,7 @@ export class Viewport {
     }
     const {activeRow, editedRow} = this.#editor;
     // An input that was in view stays in view when the keyboard takes its place.
-    if (this.height < this.#previousHeight) {
+    if (editedRow && this.height < this.#previousHeight) {
       const inputY = this.inputFrame.top - this.scrollOffset;
       this.#isFollowingCaret ||=
         inputY < this.#previousHeight && inputY > -this.inputFrame.height;
@@ -166,14 +171,20 @@ export class Viewport {
   }
 
   scrollTo(offset) {
-    if (Math.abs(offset - this.scrollOffset) >= 1) {
-      const isJump = Math.abs(offset - this.scrollOffset) > this.height / 2;
-      this.scrollOffset = this.clampOffset(offset);
+    const distance = Math.abs(offset - this.scrollOffset);
+    if (distance < 1) {
+      return;
+    }
+    this.scrollOffset = this.clampOffset(offset);
+    if (Platform.OS !== 'web') {
       this.list.scrollToOffset({offset: this.scrollOffset, animated: false});
-      // A browser has scrolled by now, and would paint once before it tells the list.
-      if (isJump && Platform.OS === 'web') {
-        this.reportScroll(this.scrollOffset);
-      }
+      return;
+    }
+    this.list.getScrollableNode().scrollTop = this.scrollOffset;
+    this.#reportedOffset = this.scrollOffset;
+    // The browser would paint once before its scroll event tells the list.
+    if (distance > this.height / 2) {
+      this.reportScroll(this.scrollOffset);
     }
   }
 

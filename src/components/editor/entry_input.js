@@ -1,6 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import {debounce, isEqual} from 'es-toolkit';
-import {memo, useEffect, useLayoutEffect, useState} from 'react';
+import {
+  memo,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import {AccessibilityInfo, Platform, TextInput} from 'react-native';
 import {InputBuffer} from '../../stores/editor/InputBuffer';
 import {getDirectionStyle} from '../entry/text_direction';
@@ -73,6 +80,17 @@ export const EntryInput = memo(({label, isEditable}) => {
     createInputController(editor, setContent),
   );
   const [autoFocus] = useState(editor.hasCaret);
+  const textInputRef = useRef(null);
+
+  useImperativeHandle(
+    inputRef,
+    () => ({
+      // iOS scrolls to an input that takes the focus, so its move to the tapped row mounts first.
+      focus: () => requestAnimationFrame(() => textInputRef.current?.focus()),
+      blur: () => textInputRef.current.blur(),
+    }),
+    [],
+  );
 
   useLayoutEffect(() => controller.connect(), [controller]);
 
@@ -91,7 +109,7 @@ export const EntryInput = memo(({label, isEditable}) => {
 
   return (
     <TextInput
-      ref={inputRef}
+      ref={textInputRef}
       testID="entry-input"
       aria-label={label}
       autoFocus={autoFocus}

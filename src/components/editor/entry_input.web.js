@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {memo, useImperativeHandle, useLayoutEffect, useRef} from 'react';
+import {memo, useLayoutEffect, useRef} from 'react';
 import {unstable_createElement as createElement} from 'react-native';
 import {hasMousePointer} from '../theme/metrics';
 import {createStylesHook} from '../theme/theme';
@@ -11,21 +11,17 @@ export const EntryInput = memo(({label, isEditable}) => {
   const styles = useStyles();
   const context = useEditorContext();
   const {editor, inputRef} = context;
-  const elementRef = useRef(null);
   const isEnabled = useIsFocused() && isEditable;
   const wasEnabledRef = useRef(false);
 
-  useImperativeHandle(
-    inputRef,
-    () => ({
-      element: elementRef.current,
-      focus: () => elementRef.current.focus({preventScroll: true}),
-      blur: () => elementRef.current.blur(),
-    }),
-    [],
-  );
-
-  useLayoutEffect(() => bindInputValue(editor, elementRef.current), [editor]);
+  useLayoutEffect(() => {
+    const input = inputRef.current;
+    // A closing `Modal` returns the focus with a plain `focus()`, which would scroll to the caret.
+    input.focus = HTMLElement.prototype.focus.bind(input, {
+      preventScroll: true,
+    });
+    return bindInputValue(editor, input);
+  }, [editor, inputRef]);
 
   useLayoutEffect(() => {
     if (isEnabled) {
@@ -34,13 +30,13 @@ export const EntryInput = memo(({label, isEditable}) => {
         inputRef.current.focus();
       }
       wasEnabledRef.current = true;
-      return listenToInput(context, elementRef.current);
+      return listenToInput(context, inputRef.current);
     }
     inputRef.current.blur();
   }, [context, editor, inputRef, isEnabled]);
 
   return createElement('textarea', {
-    ref: elementRef,
+    ref: inputRef,
     testID: 'entry-input',
     'aria-label': label,
     readOnly: !isEnabled,

@@ -11,6 +11,7 @@ import {EntryRow} from './entry_row';
 import {InputOverlay} from './input_overlay';
 import {PageFooter} from './pointer_area';
 import {FOOTER_HEIGHT} from './row_metrics';
+import {useScrollProps} from './scroll_props';
 
 const IS_WEB = Platform.OS === 'web';
 const NO_ROWS = [];
@@ -21,22 +22,19 @@ const TARGET_SCROLL_PARAMS = {viewOffset: -160};
 const getRowKey = row => row.id;
 const renderRow = ({item}) => <EntryRow row={item} />;
 
-const PageScrollView = observer(({children, onScroll, ...props}) => {
-  const {viewport, drag} = useEditorContext();
+const PageScrollView = observer(({children, onScroll, ref, ...props}) => {
+  const {viewport} = useEditorContext();
   const {bottom} = useSafeAreaInsets();
-  const handleScroll = event => {
-    viewport.handleScroll(event.nativeEvent.contentOffset.y);
+  const scrollProps = useScrollProps(ref);
+  viewport.reportScroll = y => {
+    viewport.handleScroll(y);
     viewport.anchor.trackRow();
-    onScroll(event);
+    onScroll({nativeEvent: {contentOffset: {x: 0, y}}});
   };
-  viewport.reportScroll = y =>
-    handleScroll({nativeEvent: {contentOffset: {x: 0, y}}});
   return (
     <ScrollView
       {...props}
-      scrollEnabled={IS_WEB || !drag.isActive}
-      scrollEventThrottle={1}
-      onScroll={handleScroll}
+      {...scrollProps}
       contentContainerStyle={styles.content}>
       {children}
       <InputOverlay />
@@ -105,12 +103,7 @@ export const EntryList = observer(() => {
       maxItemsInRecyclePool={IS_WEB ? 0 : undefined}
       maintainVisibleContentPosition={POSITION_OPTIONS}
       keyboardShouldPersistTaps="always"
-      keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
       onCommitLayoutEffect={handleCommit}
-      onContentSizeChange={
-        IS_WEB ? undefined : () => viewport.handleContentResize()
-      }
-      onScrollBeginDrag={() => viewport.stopFollowingCaret()}
     />
   );
 });

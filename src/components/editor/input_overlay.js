@@ -31,6 +31,7 @@ export const InputOverlay = observer(() => {
   const start = PAGE_MARGIN + useGutterWidth();
   return (
     <View
+      testID="input-overlay"
       collapsable={false}
       style={[
         styles.overlay,

@@ -15,7 +15,7 @@ const getExactTarget = event =>
  */
 export function listenToPointer({editor, viewport, drag, inputRef}, area) {
   const {selection} = editor;
-  const input = inputRef.current.element;
+  const input = inputRef.current;
   /** The pointer that is down: `{row, x, y, hasMoved, isOnInput, anchorOffset}`. */
   let press = null;
   let longPressTimer;
@@ -148,7 +148,7 @@ export function listenToPointer({editor, viewport, drag, inputRef}, area) {
       editor.moveCaretToEdge(1);
     }
     if (!isTouchSelection) {
-      inputRef.current.focus();
+      input.focus();
     }
   }
 

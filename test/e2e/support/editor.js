@@ -67,6 +67,19 @@ export function readStoredTexts(page) {
   });
 }
 
+/** Holds back every database query. Resolves to the function that lets them run. */
+export async function pauseReads(page) {
+  await page.evaluate(() => {
+    const {database} = globalThis.minuted.store.repository;
+    const {executeQuery} = database;
+    const {promise, resolve} = Promise.withResolvers();
+    globalThis.resumeReads = resolve;
+    database.executeQuery = (...args) =>
+      promise.then(() => executeQuery(...args));
+  });
+  return () => page.evaluate(() => globalThis.resumeReads());
+}
+
 /** Reads the active entry with `|` at the caret, or at both ends of the selected text. */
 export function readCaret(page) {
   return getEntryInput(page).evaluate(({value, selectionStart, selectionEnd}) =>
