@@ -29,6 +29,20 @@ test('recent tags are offered below the caret, and Tab accepts the first', async
   await expect(getSuggestions(page)).toHaveCount(0);
 });
 
+test('the menu follows its line when the text above wraps', async ({page}) => {
+  await page.keyboard.insertText(`${'above '.repeat(10)}\n#bud`);
+  await expect(getSuggestions(page)).toHaveText(['#budget']);
+  const readTop = async locator => (await locator.boundingBox()).y;
+  const chip = page.getByTestId('tag-chip');
+  const oldTop = await readTop(chip);
+  await page.setViewportSize(PHONE.viewport);
+  await expect.poll(() => readTop(chip)).toBeGreaterThan(oldTop);
+  expect(await readTop(getSuggestions(page))).toBeCloseTo(
+    (await readTop(chip)) + 37,
+    -1,
+  );
+});
+
 test('arrow keys choose the suggestion that Tab accepts', async ({page}) => {
   await page.keyboard.type('above\n#');
   await expect(getSuggestions(page)).toHaveCount(3);

@@ -1,4 +1,5 @@
 import {isEqual} from 'es-toolkit';
+import {observer} from 'mobx-react';
 import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {completeTag, findTagQuery} from '../../../common/tags';
 import {diffText} from '../../stores/editor/text_diff';
@@ -6,8 +7,8 @@ import {TagSuggestions} from '../tags/tag_suggestions';
 import {useEditorContext} from './editor_context';
 
 /** Offers tags while one is being typed. Other keystrokes do not render it. */
-export function TagCompletion() {
-  const {editor, suggestionsRef} = useEditorContext();
+export const TagCompletion = observer(() => {
+  const {editor, viewport, suggestionsRef} = useEditorContext();
   const listRef = useRef(null);
   const [query, setQuery] = useState(null);
   const queryRef = useRef(null);
@@ -57,8 +58,9 @@ export function TagCompletion() {
         ref={listRef}
         query={query}
         entryId={editor.caret.entryId}
+        inputFrame={viewport.inputFrame}
         onAccept={acceptTag}
       />
     )
   );
-}
+});

@@ -74,7 +74,14 @@ const MenuItem = memo(({tag, isSelected, onAccept}) => {
   );
 });
 
-function SuggestionMenu({tags, selectedTag, query, onSelect, onAccept}) {
+function SuggestionMenu({
+  tags,
+  selectedTag,
+  query,
+  inputFrame,
+  onSelect,
+  onAccept,
+}) {
   const styles = useStyles();
   const menuRef = useRef(null);
 
@@ -93,7 +100,7 @@ function SuggestionMenu({tags, selectedTag, query, onSelect, onAccept}) {
     }
   });
 
-  useLayoutEffect(() => updatePosition(), [query, tags.length]);
+  useLayoutEffect(() => updatePosition(), [query, inputFrame, tags.length]);
 
   useLayoutEffect(() => {
     const controller = new AbortController();

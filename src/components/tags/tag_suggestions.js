@@ -16,9 +16,9 @@ const MAX_SUGGESTION_COUNT = 6;
  * Offers existing tags for `query`, a result of `findTagQuery` in the entry `entryId`, whose own
  * tags are left out because autosave stores them while they are incomplete. `ref.acceptFirst()`
  * accepts the first suggestion, or the one chosen with arrow keys, and returns false if there is
- * none.
+ * none. A menu at the caret is positioned again when `inputFrame` changes.
  */
-export function TagSuggestions({query, entryId, onAccept, ref}) {
+export function TagSuggestions({query, entryId, inputFrame, onAccept, ref}) {
   const {repository} = useStore();
   const {prefix} = query;
   const [result, setResult] = useState({prefix: null, tags: []});
@@ -74,6 +74,7 @@ export function TagSuggestions({query, entryId, onAccept, ref}) {
         tags={tags}
         selectedTag={selectedTag}
         query={query}
+        inputFrame={inputFrame}
         onSelect={tag => setChoice({prefix, tag})}
         onAccept={acceptTag}
       />
