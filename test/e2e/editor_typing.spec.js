@@ -111,6 +111,40 @@ test('text typed while a note is still loading ends the note', async ({
   expect(await readStoredTexts(page)).toEqual([...texts, 'early', 'words']);
 });
 
+async function composeTexts(session, texts) {
+  for (const text of texts) {
+    await session.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+  }
+}
+
+test('a composition is one undo step, and outlasts the entry limit', async ({
+  page,
+  context,
+}) => {
+  await openNewNote(page);
+  const session = await context.newCDPSession(page);
+  await typeLines(page, ['above']);
+  await composeTexts(session, ['に', 'にほn', 'にほ', 'にほん']);
+  await page.keyboard.insertText('日本');
+  await page.keyboard.press('Control+Z');
+  await expectRowTexts(page, ['above']);
+
+  const longText = 'あ'.repeat(9999);
+  await page.keyboard.insertText(longText);
+  await composeTexts(session, ['に', 'にほ', 'にほん']);
+  await page.keyboard.insertText('日本');
+  await page.keyboard.type('!');
+  expect(await readStoredTexts(page)).toEqual([
+    'above',
+    `${longText}日`,
+    '本!',
+  ]);
+});
+
 test('IME composition is not interrupted, split or merged', async ({
   page,
   context,
@@ -118,15 +152,7 @@ test('IME composition is not interrupted, split or merged', async ({
   await openNewNote(page);
   await typeLines(page, ['above']);
   const session = await context.newCDPSession(page);
-  const compose = async (...texts) => {
-    for (const text of texts) {
-      await session.send('Input.imeSetComposition', {
-        text,
-        selectionStart: text.length,
-        selectionEnd: text.length,
-      });
-    }
-  };
+  const compose = (...texts) => composeTexts(session, texts);
   const sendImeKey = key =>
     session.send('Input.dispatchKeyEvent', {
       type: 'rawKeyDown',

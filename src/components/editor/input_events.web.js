@@ -1,4 +1,5 @@
 import {reaction} from 'mobx';
+import {MAX_ENTRY_LENGTH} from '../../../common/limits';
 import {diffText} from '../../stores/editor/text_diff';
 import {hasMousePointer} from '../theme/metrics';
 import {createKeyHandler, mergeAtEdge} from './key_commands';
@@ -71,8 +72,22 @@ export function bindInputValue(editor, input) {
 export function listenToInput(context, input) {
   const {editor} = context;
   const handleKey = createKeyHandler(context, input);
+  let compositionCount = 0;
+  // Splitting the entry would end a composition, so one beyond the limit is applied when it ends.
+  const exceedsLimit = () =>
+    compositionCount > 0 && input.textLength > MAX_ENTRY_LENGTH;
   const trackCaret = () =>
+    !exceedsLimit() &&
     editor.trackCaret(input.selectionStart, input.selectionEnd);
+
+  function applyValue(compositionId) {
+    const {value, selectionStart, selectionEnd} = input;
+    const change = diffText(editor.activeRow.entry.text, value, selectionEnd);
+    editor.replaceText(change, {
+      selection: {start: selectionStart, end: selectionEnd},
+      compositionId,
+    });
+  }
 
   function insertText(text, options) {
     if (editor.pendingMove) {
@@ -118,13 +133,15 @@ export function listenToInput(context, input) {
       }
     },
     input(event) {
-      const {value, selectionStart, selectionEnd} = input;
-      const change = diffText(editor.activeRow.entry.text, value, selectionEnd);
       event.stopPropagation();
-      editor.replaceText(change, {
-        selection: {start: selectionStart, end: selectionEnd},
-      });
+      if (!event.isComposing) {
+        applyValue();
+      } else if (!exceedsLimit()) {
+        applyValue(compositionCount);
+      }
     },
+    compositionstart: () => compositionCount++,
+    compositionend: () => exceedsLimit() && applyValue(),
     selectionchange(event) {
       event.stopPropagation();
       trackCaret();

@@ -12,9 +12,14 @@ function continuesTyping(previous, step) {
   );
 }
 
+const continuesComposition = (previous, step) =>
+  step.compositionId !== undefined &&
+  previous?.compositionId === step.compositionId &&
+  previous.after[0].id === step.after[0].id;
+
 /**
  * The undo and redo stacks. A step is `{before, after, caretBefore, caretAfter, deletionReason,
- * typingKind, timeMs}`, where `before` and `after` list the values of the affected entries.
+ * typingKind, compositionId, timeMs}`; `before` and `after` list the affected entries' values.
  */
 export class History {
   #undoSteps = [];
@@ -28,11 +33,15 @@ export class History {
     return this.#undoSteps.includes(step);
   }
 
-  /** Records `step`. Uninterrupted typing in one entry extends the previous step instead. */
+  /** Records `step`. Uninterrupted typing, or one IME composition, extends the previous step. */
   addStep(step) {
-    if (this.#redoSteps.length === 0 && continuesTyping(this.lastStep, step)) {
-      const {after, caretAfter, timeMs} = step;
-      Object.assign(this.lastStep, {after, caretAfter, timeMs});
+    const {lastStep} = this;
+    if (
+      this.#redoSteps.length === 0 &&
+      (continuesTyping(lastStep, step) || continuesComposition(lastStep, step))
+    ) {
+      const {after, caretAfter, compositionId, timeMs} = step;
+      Object.assign(lastStep, {after, caretAfter, compositionId, timeMs});
     } else if (this.#undoSteps.push(step) > MAX_STEP_COUNT) {
       this.#undoSteps.shift();
     }

@@ -122,9 +122,13 @@ export class NoteEditor {
 
   /**
    * Replaces `start` to `end` of `row` with `text`, which may hold line breaks. `selection` is
-   * where the input has put its caret, if not after `text`. `isPaste` makes it its own undo step.
+   * where the input has put its caret, if not after `text`. `isPaste` makes it its own undo step,
+   * and the edits of one `compositionId` share a step.
    */
-  replaceText(replacement, {row = this.activeRow, selection, isPaste} = {}) {
+  replaceText(
+    replacement,
+    {row = this.activeRow, selection, isPaste, compositionId} = {},
+  ) {
     const getNow = once(() => this.store.clock.getTimestamp());
     const edit = buildReplacement(this.window, row, replacement, getNow);
     const typingKind = replacement.text === '' ? 'deletion' : 'insertion';
@@ -134,6 +138,7 @@ export class NoteEditor {
     if (edit?.isWithinEntry) {
       Object.assign(edit.caret, selection);
       edit.typingKind = isPaste ? undefined : typingKind;
+      edit.compositionId = compositionId;
     } else if (!edit && selection && replacement.text === '') {
       this.trackCaret(selection.start, selection.end);
     }
@@ -175,6 +180,7 @@ export class NoteEditor {
       caretAfter: edit.caret,
       deletionReason,
       typingKind: edit.typingKind,
+      compositionId: edit.compositionId,
       timeMs: Date.now(),
     };
     this.hasCaret = true;
