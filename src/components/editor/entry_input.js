@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {debounce, isEqual} from 'es-toolkit';
+import {reaction} from 'mobx';
 import {
   memo,
   useEffect,
@@ -9,19 +10,30 @@ import {
   useState,
 } from 'react';
 import {AccessibilityInfo, Platform, TextInput} from 'react-native';
+import {getMarker} from '../../stores/editor/buffer_text';
 import {InputBuffer} from '../../stores/editor/InputBuffer';
 import {getDirectionStyle} from '../entry/text_direction';
 import {createStylesHook, useTheme} from '../theme/theme';
 import {useEditorContext} from './editor_context';
+import {KeyCommandArea} from './key_command_area';
 
 // Selection events carry no text, and some of them precede their change event.
 const SELECTION_REST_MS = 60;
 const TRIM_DELAY_MS = 2000;
 
-/** Creates the input's event handlers, which report what it must show to `setContent`. */
-function createInputController(editor, setContent) {
-  const buffer = new InputBuffer(editor, setContent);
+/** Creates the input's event handlers, which set its content and the props of its key area. */
+function createInputController(editor, setContent, setAreaProps) {
+  let handledKeyCount = 0;
+  const updateArea = () =>
+    setAreaProps({handledKeyCount, marker: getMarker(buffer.text)});
+  const buffer = new InputBuffer(editor, content => {
+    setContent(content);
+    if (content.selection) {
+      updateArea();
+    }
+  });
   let changeSelection = null;
+  let isSelectingByKey = false;
 
   const applySelection = debounce(
     selection => buffer.applySelection(selection),
@@ -40,8 +52,13 @@ function createInputController(editor, setContent) {
         applySelection.cancel();
         buffer.synchronize();
       });
+      const disposeReaction = reaction(
+        () => editor.selection.isActive,
+        () => (isSelectingByKey = false),
+      );
       return () => {
         unsubscribe();
+        disposeReaction();
         applySelection.cancel();
         trimBuffer.cancel();
       };
@@ -59,6 +76,14 @@ function createInputController(editor, setContent) {
         trimBuffer.flush();
       }
     },
+    applyKeyCommand(event, handleKey) {
+      applySelection.cancel();
+      buffer.applyKeyCommand(event, handleKey);
+      handledKeyCount = event.keyCount;
+      updateArea();
+      isSelectingByKey = editor.selection.isActive;
+    },
+    isSelectingByKey: () => isSelectingByKey,
     handleSelectionChange({nativeEvent: {selection}}) {
       // The event that accompanies a change refers to that change's generation.
       if (!isEqual(selection, changeSelection)) {
@@ -69,15 +94,14 @@ function createInputController(editor, setContent) {
   };
 }
 
-/** The one text input of the page. Its parent clips it to the last line of its `InputBuffer`. */
-export const EntryInput = memo(({label, isEditable}) => {
+const BufferedInput = memo(({label, isEditable, setAreaProps}) => {
   const styles = useStyles();
   const theme = useTheme();
   const {editor, inputRef, suggestionsRef} = useEditorContext();
   const isScreenFocused = useIsFocused();
   const [content, setContent] = useState({text: ''});
   const [controller] = useState(() =>
-    createInputController(editor, setContent),
+    createInputController(editor, setContent, setAreaProps),
   );
   const [autoFocus] = useState(editor.hasCaret);
   const textInputRef = useRef(null);
@@ -88,8 +112,10 @@ export const EntryInput = memo(({label, isEditable}) => {
       // iOS scrolls to an input that takes the focus, so its move to the tapped row mounts first.
       focus: () => requestAnimationFrame(() => textInputRef.current?.focus()),
       blur: () => textInputRef.current.blur(),
+      applyKeyCommand: controller.applyKeyCommand,
+      isSelectingByKey: controller.isSelectingByKey,
     }),
-    [],
+    [controller],
   );
 
   useLayoutEffect(() => controller.connect(), [controller]);
@@ -134,6 +160,16 @@ export const EntryInput = memo(({label, isEditable}) => {
       onBlur={() => suggestionsRef.current?.dismiss()}
       style={[styles.input, getDirectionStyle(editor.activeRow.entry.text)]}
     />
+  );
+});
+
+/** The one text input of the page. Its parent clips it to the last line of its `InputBuffer`. */
+export const EntryInput = memo(props => {
+  const [areaProps, setAreaProps] = useState({handledKeyCount: 0, marker: ''});
+  return (
+    <KeyCommandArea {...areaProps}>
+      <BufferedInput {...props} setAreaProps={setAreaProps} />
+    </KeyCommandArea>
   );
 });
 

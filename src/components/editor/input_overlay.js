@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     // A textarea that is no flex item is laid out without its ancestors.
     ...(Platform.OS === 'web' && {display: 'block'}),
   },
-  hidden: {opacity: 0, pointerEvents: 'none'},
+  // iOS skips a transparent view in hit tests, and disabling its interaction could end the focus.
+  hidden: {opacity: 0, ...(Platform.OS !== 'ios' && {pointerEvents: 'none'})},
   placeholder: {position: 'absolute', start: 2, pointerEvents: 'none'},
 });

@@ -1,15 +1,16 @@
 import {observer} from 'mobx-react';
-import {useMemo, useRef} from 'react';
+import {useLayoutEffect, useMemo, useRef} from 'react';
 import {EntryText} from '../entry/entry_text';
 import {useEditorContext} from './editor_context';
 import {getLineHeight} from './row_metrics';
-import {findLineTop} from './text_lines';
+import {findLineTop, registerRowLines} from './text_lines';
 import {useActiveText} from './use_active_text';
 
 /** The text of `row`. It stores its line boxes in `linesRef`. */
 export const RowText = observer(({row, isActive, linesRef, ...textProps}) => {
   const {viewport} = useEditorContext();
   const heightRef = useRef(getLineHeight());
+  useLayoutEffect(() => registerRowLines(row, linesRef), [row, linesRef]);
   useActiveText(
     useMemo(
       () =>

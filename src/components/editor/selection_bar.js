@@ -32,7 +32,8 @@ export function SelectionBar() {
   const {bottom} = useSafeAreaInsets();
 
   useEffect(() => {
-    if (isTouchDevice) {
+    // A phone's input receives hardware keys only while it has the focus.
+    if (isTouchDevice && !inputRef.current.isSelectingByKey?.()) {
       inputRef.current.blur();
     }
   }, [isTouchDevice, inputRef]);

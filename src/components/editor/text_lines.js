@@ -12,6 +12,9 @@ const GLYPH_WIDTHS = [
   [/^[\u2600-\u27bf\u2e80-\udbff\uf900-\ufaff\uff00-\uff60]/, 1],
 ];
 const DEFAULT_GLYPH_WIDTH = 0.58;
+const DEFAULT_FONT_SIZE = 17;
+
+const linesRefsByRow = new WeakMap();
 
 const estimateWidth = grapheme =>
   GLYPH_WIDTHS.find(([pattern]) => pattern.test(grapheme))?.[1] ??
@@ -43,6 +46,44 @@ export function estimateOffsetAtPoint(lines, {x, y}, {isMonospace} = {}) {
     offset += grapheme.length;
   }
   return offset;
+}
+
+/** Estimates the caret's `x`, the top `y` of its line, the `lineHeight` and the text's `height`. */
+export function estimateCaretPosition(lines, offset, {isMonospace} = {}) {
+  let lineIndex = 0;
+  let column = offset;
+  while (
+    lineIndex < lines.length - 1 &&
+    column >= lines[lineIndex].text.length
+  ) {
+    column -= lines[lineIndex++].text.length;
+  }
+  const {text, x, y, width, height} = lines[lineIndex];
+  const sumWidths = part =>
+    sumBy([...splitGraphemes(part)], isMonospace ? () => 1 : estimateWidth);
+  const visibleText = lineIndex < lines.length - 1 ? text.trimEnd() : text;
+  const distance =
+    (width * sumWidths(text.slice(0, column))) / (sumWidths(visibleText) || 1);
+  return {
+    x: x + (isRightToLeft(lines[0].text) ? width - distance : distance),
+    y,
+    lineHeight: height,
+    height: lines.at(-1).y + lines.at(-1).height,
+  };
+}
+
+export function registerRowLines(row, linesRef) {
+  linesRefsByRow.set(row, linesRef);
+}
+
+/** Returns the line boxes of `row`, or one estimated line if its text has not been laid out. */
+export function getRowLines(row) {
+  const {text} = row.entry;
+  const lines = linesRefsByRow.get(row)?.current ?? [];
+  const width = text.length * DEFAULT_GLYPH_WIDTH * DEFAULT_FONT_SIZE;
+  return lines.length > 0 && lines.map(line => line.text).join('') === text
+    ? lines
+    : [{text, x: 0, y: 0, width, height: DEFAULT_FONT_SIZE}];
 }
 
 export function findLineTop(lines, offset) {

@@ -1,27 +1,15 @@
-// A phone's text input drops a write from JavaScript if the user typed meanwhile, and it has no
-// dependable Backspace event. Its text is therefore a generation marker, sentinel newlines, the
-// lines typed since the last write, and the active entry. Only the last line is visible.
-import {diffText, findPreviousBoundary, mapOffset} from './text_diff';
+import {
+  formatMarker,
+  getActiveStart,
+  getMarker,
+  MARKER_LENGTH,
+  removeStalePrefix,
+  SENTINELS,
+} from './buffer_text';
+import {deleteAtCaret, replayAtCaret} from './caret_edits';
+import {diffText, mapOffset} from './text_diff';
 
-const MARKER_DIGITS = '\u2061\u2062\u2063\u2064';
-const MARKER_LENGTH = 6;
-const MARKER_PATTERN = /^[\u2061-\u2064]*/;
-const SENTINELS = '\n'.repeat(8);
-// The system's own undo, or a copy of the whole input, can bring back an earlier generation.
-const STALE_PREFIX_PATTERN = /[\u2061-\u2064]{6}[^]*\n/;
 const MAX_HIDDEN_LENGTH = 10_000;
-
-function formatMarker(generation) {
-  const digits = generation.toString(4).padStart(MARKER_LENGTH, '0');
-  return digits
-    .slice(-MARKER_LENGTH)
-    .replace(/\d/g, digit => MARKER_DIGITS[digit]);
-}
-
-const getMarker = text => MARKER_PATTERN.exec(text)[0];
-
-const getActiveStart = text =>
-  Math.max(text.lastIndexOf('\n') + 1, getMarker(text).length);
 
 const countLineBreaks = text => text.split('\n').length - 1;
 
@@ -33,7 +21,7 @@ export class InputBuffer {
   #editor;
   #onWrite;
   #generation = 0;
-  /** By marker, each `{text, entryId, entryText}` that the input may hold now. */
+  /** By marker, each `{text, selection, entryId, entryText, isDetached}` that the input may hold. */
   #snapshots = new Map();
   #entryId = null;
   #caret = null;
@@ -79,7 +67,10 @@ export class InputBuffer {
     const {activeRow, caret} = editor;
     const row = editor.window.getRow(snapshot?.entryId) ?? activeRow;
     this.#isApplyingChange = true;
-    if (snapshot) {
+    const isDetached = snapshot?.isDetached;
+    if (isDetached) {
+      replayAtCaret(editor, snapshot, text, caretOffset);
+    } else if (snapshot) {
       this.#applyDifference(snapshot, row, text, caretOffset);
     } else {
       // Typing after Select All replaced the marker too.
@@ -87,7 +78,11 @@ export class InputBuffer {
     }
     const entryId = editor.activeRow.id;
     // The change is older than the caret's move to another entry.
-    if (row !== activeRow && editor.window.getRow(activeRow.id)) {
+    if (
+      !isDetached &&
+      row !== activeRow &&
+      editor.window.getRow(activeRow.id)
+    ) {
       editor.moveCaret(activeRow, caret.start, caret.end);
     }
     this.#isApplyingChange = false;
@@ -95,7 +90,8 @@ export class InputBuffer {
     // This event has made the input drop every write that it had not applied yet.
     const isCurrent = getMarker(text) === getMarker(this.text);
     this.#snapshots.clear();
-    this.#setText(text, entryId);
+    const selection = {start: caretOffset, end: caretOffset};
+    this.#setText(text, entryId, selection, isDetached);
     if (
       isCurrent &&
       text.startsWith(SENTINELS, MARKER_LENGTH) &&
@@ -105,6 +101,32 @@ export class InputBuffer {
       this.#onWrite({text});
       this.#trackCaret(caretOffset, caretOffset);
     } else {
+      this.writeGeneration();
+    }
+  }
+
+  /**
+   * Calls `handleKey(event)` for a key that was withheld from the input; `event` reports the
+   * input's `text`, `start` and `end`. If the key moves the caret or selects entries, the earlier
+   * generations are detached: what is typed into them is replayed at the editor's caret.
+   */
+  applyKeyCommand(event, handleKey) {
+    const {text, start, end} = event;
+    if (text === this.text) {
+      this.#trackCaret(start, end);
+    }
+    const {caret, selection} = this.#editor;
+    this.#isApplyingChange = true;
+    handleKey(event);
+    this.#isApplyingChange = false;
+    const hasMoved = caret !== this.#editor.caret || !this.#matchesEditor();
+    if (hasMoved || selection.isActive) {
+      for (const snapshot of this.#snapshots.values()) {
+        snapshot.isDetached = true;
+        if (snapshot.text === text) {
+          snapshot.selection = {start, end};
+        }
+      }
       this.writeGeneration();
     }
   }
@@ -130,22 +152,22 @@ export class InputBuffer {
     this.#setText(formatMarker(++this.#generation) + SENTINELS + text, id);
   }
 
-  #setText(text, entryId) {
+  #setText(text, entryId, selection, isDetached) {
     this.text = text;
     this.#entryId = entryId;
     this.#caret = this.#editor.caret;
     const entryText = this.#editor.window.getRow(entryId).entry.text;
-    this.#snapshots.set(getMarker(text), {text, entryId, entryText});
+    const snapshot = {text, selection, entryId, entryText, isDetached};
+    this.#snapshots.set(getMarker(text), snapshot);
   }
 
   #writeSelection() {
     const offset = getActiveStart(this.text);
     this.#caret = this.#editor.caret;
     const {start, end} = this.#caret;
-    this.#onWrite({
-      text: this.text,
-      selection: {start: offset + start, end: offset + end},
-    });
+    const selection = {start: offset + start, end: offset + end};
+    this.#snapshots.get(getMarker(this.text)).selection = selection;
+    this.#onWrite({text: this.text, selection});
   }
 
   #trackCaret(...bufferOffsets) {
@@ -201,7 +223,8 @@ export class InputBuffer {
       change.text === '' &&
       (change.end <= activeStart || toEntryOffset(change.end) === 0)
     ) {
-      this.#deleteBackward(row, toEntryOffset(change.end));
+      this.#editor.moveCaret(row, toEntryOffset(change.end));
+      deleteAtCaret(this.#editor, -1);
       return;
     }
     const [start, end] = [change.start, change.end].map(toEntryOffset);
@@ -209,19 +232,9 @@ export class InputBuffer {
   }
 
   #replaceText(row, start, end, bufferText) {
-    const text = bufferText.replace(STALE_PREFIX_PATTERN, '');
+    const text = removeStalePrefix(bufferText);
     this.#editor.moveCaret(row, end);
     this.#editor.replaceText({start, end, text});
-  }
-
-  #deleteBackward(row, end) {
-    this.#editor.moveCaret(row, end);
-    if (end === 0) {
-      this.#editor.mergeEntries(-1);
-    } else {
-      const start = findPreviousBoundary(row.entry.text, end);
-      this.#editor.replaceText({start, end, text: ''});
-    }
   }
 
   /**
