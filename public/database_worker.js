@@ -10,6 +10,8 @@ const HANDLE_TIMEOUT_MS = 10_000;
 // The database, its write-ahead log and a temporary journal.
 const FILES_PER_DATABASE = 3;
 
+// After a failure, each request loads SQLite again and reports its own error.
+const preloadPromise = initSqlite().catch(() => null);
 const releaseChannel = new BroadcastChannel(LOCK_NAME);
 const connections = new Map();
 let sqlite = null;
@@ -62,7 +64,7 @@ async function acquireAccessHandles() {
 }
 
 async function acquireStorage() {
-  sqlite ??= await initSqlite();
+  sqlite ??= (await preloadPromise) ?? (await initSqlite());
   if (!releaseLock) {
     await acquireLock();
   }

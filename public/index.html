@@ -10,12 +10,12 @@
       content="A journal in which every line gets the time it was written." />
     <meta name="theme-color" content="#FFFFFF" />
     <title>Minuted</title>
+    <script src="/startup.js"></script>
     <link rel="icon" href="/icons/favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/apple_touch_icon.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="/shell.css" />
     <link rel="stylesheet" href="/generated/fonts/fonts.css" />
-    <script src="/startup_theme.js"></script>
   </head>
   <body>
     <noscript

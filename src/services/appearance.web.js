@@ -6,7 +6,7 @@ export function applyTheme(theme, followsSystem) {
   style.setProperty('--accent', theme.accent);
   style.setProperty('--border', theme.border);
   document.querySelector('meta[name=theme-color]').content = theme.background;
-  // `public/startup_theme.js` reads this before the first paint.
+  // `public/startup.js` reads this before the first paint.
   localStorage.setItem(
     'startupBackground',
     followsSystem ? '' : theme.background,

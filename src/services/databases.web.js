@@ -36,7 +36,10 @@ function terminateWorker() {
 
 /** Starts a worker and sends it every unanswered request; writes must be idempotent. */
 function startWorker() {
-  worker = new Worker('/database_worker.js', {type: 'module'});
+  worker =
+    globalThis.preloadedWorker ??
+    new Worker('/database_worker.js', {type: 'module'});
+  delete globalThis.preloadedWorker;
   worker.onmessage = ({data}) => settleRequest(data);
   worker.onerror = () => {
     terminateWorker();
