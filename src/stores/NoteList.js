@@ -1,3 +1,5 @@
+import {debounce} from 'es-toolkit/function/debounce';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {flow} from 'mobx-state-tree';
 import {readNoteSummaries, readNoteSummary} from '../database/notes';
 import {createTaskQueue} from '../utils/task_queue';
@@ -5,9 +7,10 @@ import {FeatureStore} from './models/FeatureStore';
 import {deleteNote, undoNoteDeletion} from './repository/note_deletion';
 
 const PAGE_SIZE = 50;
+const TYPING_PAUSE_MS = 600;
 
-const isSameSummary = (left, right) =>
-  JSON.stringify(left) === JSON.stringify(right);
+const getTypedEntryId = ({entryIds, noteIds, hasDeletions}) =>
+  !hasDeletions && noteIds && entryIds.length === 1 ? entryIds[0] : null;
 
 /** The loaded pages of the notes list, kept current as entries change. */
 export const NoteList = FeatureStore.named('NoteList')
@@ -42,15 +45,35 @@ export const NoteList = FeatureStore.named('NoteList')
     const readLoadedPages = () =>
       readPage([], Math.max(PAGE_SIZE, self.summaries.length));
 
-    // Autosave changes one note, and usually neither its row nor its position.
-    async function applyChange({noteIds}) {
+    // The entry whose last autosave left the list unchanged; its next ones are read in a pause.
+    let unlistedEntryId = null;
+    const enqueueChange = event => enqueueRead(() => applyChange(event));
+    const deferChange = debounce(enqueueChange, TYPING_PAUSE_MS);
+
+    function handleChange(event) {
+      if (
+        unlistedEntryId !== null &&
+        getTypedEntryId(event) === unlistedEntryId
+      ) {
+        deferChange(event);
+      } else {
+        unlistedEntryId = null;
+        deferChange.flush();
+        enqueueChange(event);
+      }
+    }
+
+    async function applyChange(event) {
+      const {noteIds} = event;
       if (noteIds?.length !== 1) {
         return readLoadedPages();
       }
       const [firstSummary, ...otherSummaries] = self.summaries;
       const previous = self.summaries.find(({id}) => id === noteIds[0]);
       const next = await readNoteSummary(self.repository.database, noteIds[0]);
-      if (isSameSummary(previous, next)) {
+      const isUnchanged = isEqual(previous, next);
+      unlistedEntryId = isUnchanged ? getTypedEntryId(event) : null;
+      if (isUnchanged) {
         return;
       }
       if (
@@ -69,11 +92,8 @@ export const NoteList = FeatureStore.named('NoteList')
       },
       start() {
         self.summaries = [];
-        self.addCleanup(
-          self.repository.subscribe(event =>
-            enqueueRead(() => applyChange(event)),
-          ),
-        );
+        self.addCleanup(self.repository.subscribe(handleChange));
+        self.addCleanup(deferChange.cancel);
         return self.reloadNotes();
       },
       reloadNotes: () => enqueueRead(readLoadedPages),

@@ -75,3 +75,15 @@ test('withdraws Undo after five seconds and keeps the note deleted', async () =>
     screen.getByText('Start typing — every line gets a time'),
   ).toBeOnTheScreen();
 });
+
+test('updates a title that changes after autosaves that left it unchanged', async () => {
+  const [entry] = buildEntries(['a'.repeat(60)]);
+  await seedRecords({entries: [entry]});
+  const {repository} = await renderApp();
+  for (const text of [`${entry.text}b`, `${entry.text}bc`, 'Renamed']) {
+    repository.queueChanges({entries: [{...entry, text}]});
+    await advanceTime(300);
+  }
+  await advanceTime(600);
+  expectRows(['Renamed09:00 · 1 entry']);
+});
