@@ -30,11 +30,15 @@ export function TagSuggestions({query, entryId, inputFrame, onAccept, ref}) {
 
   useEffect(() => {
     let isCurrent = true;
-    readRecentTags(repository.database, {
-      prefix,
-      limit: MAX_SUGGESTION_COUNT,
-      excludedEntryId: entryId,
-    })
+    repository
+      .flush()
+      .then(() =>
+        readRecentTags(repository.database, {
+          prefix,
+          limit: MAX_SUGGESTION_COUNT,
+          excludedEntryId: entryId,
+        }),
+      )
       .catch(() => [])
       .then(loadedTags => isCurrent && setResult({prefix, tags: loadedTags}));
     return () => {
