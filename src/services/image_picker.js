@@ -1,5 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
-import {attempt} from 'es-toolkit';
+import {attempt} from 'es-toolkit/util/attempt';
 import {File, Paths} from 'expo-file-system';
 import {Linking, Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';

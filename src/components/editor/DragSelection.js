@@ -1,4 +1,4 @@
-import {clamp} from 'es-toolkit';
+import {clamp} from 'es-toolkit/math/clamp';
 import {action, makeObservable, observableRef} from 'mobx';
 
 const EDGE_SIZE = 56;

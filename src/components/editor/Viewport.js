@@ -1,4 +1,4 @@
-import {clamp} from 'es-toolkit';
+import {clamp} from 'es-toolkit/math/clamp';
 import {action, makeObservable, observableRef, observableStruct} from 'mobx';
 import {Platform} from 'react-native';
 import {findPartitionIndex} from '../../utils/binary_search';

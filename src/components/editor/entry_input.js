@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {debounce, isEqual} from 'es-toolkit';
+import {debounce} from 'es-toolkit/function/debounce';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {reaction} from 'mobx';
 import {
   memo,

@@ -1,4 +1,4 @@
-import {isEqual} from 'es-toolkit';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {observer} from 'mobx-react';
 import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {completeTag, findTagQuery} from '../../../common/tags';

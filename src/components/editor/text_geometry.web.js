@@ -1,7 +1,7 @@
 // A textarea exposes no caret coordinates, and the entry that an arrow key leads to may not be
 // rendered. So text is measured in a hidden element that copies the font and width of `element`.
 // Points are relative to the top left corner of the text.
-import {minBy} from 'es-toolkit';
+import {minBy} from 'es-toolkit/array/minBy';
 import {graphemeSegments} from 'unicode-segmenter/grapheme';
 import {findPartitionIndex} from '../../utils/binary_search';
 

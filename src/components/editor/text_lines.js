@@ -1,5 +1,5 @@
 // `lines` are those of a phone's `onTextLayout` event: `{text, x, y, width, height}` each.
-import {sumBy} from 'es-toolkit';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import {splitGraphemes} from 'unicode-segmenter/grapheme';
 import {isRightToLeft} from '../entry/text_direction';
 

@@ -1,4 +1,4 @@
-import {clamp} from 'es-toolkit';
+import {clamp} from 'es-toolkit/math/clamp';
 import {memo, useEffectEvent, useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../app_text';

@@ -1,4 +1,6 @@
-import {isEqual, partition, uniq} from 'es-toolkit';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
+import {partition} from 'es-toolkit/array/partition';
+import {uniq} from 'es-toolkit/array/uniq';
 import {makeObservable, observableRef, runInAction} from 'mobx';
 import {readEntriesByIds, readNoteEntries} from '../../database/entries';
 import {createTaskQueue} from '../../utils/task_queue';

@@ -1,4 +1,4 @@
-import {once} from 'es-toolkit';
+import {once} from 'es-toolkit/function/once';
 import {action, makeObservable, observableRef} from 'mobx';
 import {createEmitter} from '../../utils/emitter';
 import {createSortKeys} from '../../utils/sort_keys';

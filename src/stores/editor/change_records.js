@@ -1,4 +1,4 @@
-import {once} from 'es-toolkit';
+import {once} from 'es-toolkit/function/once';
 import {compareImages} from '../../utils/sort_keys';
 import {createTombstoneFields} from '../../utils/tombstones';
 import {hasSameColumns, isBlank} from './entry_values';
