@@ -2,7 +2,8 @@ import {reaction} from 'mobx';
 import {MAX_ENTRY_LENGTH} from '../../../common/limits';
 import {diffText} from '../../stores/editor/text_diff';
 import {hasMousePointer} from '../theme/metrics';
-import {createKeyHandler, mergeAtEdge} from './key_commands';
+import {createKeyHandler} from './key_commands';
+import {mergeAtEdge} from './key_rules';
 
 const NAVIGATION_KEY_PATTERN = /^(Arrow|Page|Home$|End$)/;
 const CHARACTER_KEY_PATTERN = /^\S$/u;

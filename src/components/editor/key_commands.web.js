@@ -1,8 +1,6 @@
 import {createKeyRules} from './key_rules';
 import {findOffsetAtPoint, measureCaret} from './text_geometry';
 
-export {mergeAtEdge} from './key_rules';
-
 const IME_KEY_CODE = 229;
 
 /** Returns the `keydown` handler of the textarea `input`; it returns true if it consumed the key. */
