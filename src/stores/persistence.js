@@ -7,8 +7,13 @@ export async function persistStore(store, key) {
 
   function applyJson(json) {
     storedJson = json;
-    if (json !== null) {
+    if (json === null) {
+      return;
+    }
+    try {
       applySnapshot(store, JSON.parse(json));
+    } catch {
+      // Invalid JSON, or a value from a newer release, must not keep the database from opening.
     }
   }
 
