@@ -37,6 +37,10 @@ export async function openDatabase(databaseName) {
   };
 }
 
-export function deleteDatabase(databaseName) {
-  return deleteDatabaseAsync(getFileName(databaseName));
+export async function deleteDatabase(databaseName) {
+  // `deleteDatabaseAsync` rejects a missing file and leaves the write-ahead log of a killed
+  // process, which holds note text. Opening creates the file, and closing removes the log.
+  const database = await openDatabase(databaseName);
+  await database.close();
+  await deleteDatabaseAsync(getFileName(databaseName));
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen} from '@testing-library/react-native';
 import {mockDatabases} from 'expo-sqlite';
 import {getTimeZone} from 'react-native-localize';
@@ -43,6 +44,22 @@ test('keeps the chosen theme across a restart', async () => {
   await closeApp();
   await renderApp();
   expect(screen.getByText('Notes')).toHaveStyle({color: THEMES.dark.text});
+});
+
+test.each(['{"theme":', '{"theme":"unknown"}'])(
+  'opens the notes although the stored settings are %s',
+  async json => {
+    await AsyncStorage.setItem('settings', json);
+    const store = await renderApp();
+    expect(await screen.findByText('Standup')).toBeOnTheScreen();
+    expect(store.settings.theme).toBe('system');
+  },
+);
+
+test('repeats the deletion of a database without an error', async () => {
+  await databases.deleteDatabase('minuted');
+  await databases.deleteDatabase('minuted');
+  expect(mockDatabases.has('minuted.db')).toBe(false);
 });
 
 test.each([

@@ -30,5 +30,7 @@ export const openDatabaseAsync = jest.fn(async fileName => {
 });
 
 export async function deleteDatabaseAsync(fileName) {
-  mockDatabases.delete(fileName);
+  if (!mockDatabases.delete(fileName)) {
+    throw new Error(`Database '${fileName}' not found`);
+  }
 }
