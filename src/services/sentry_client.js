@@ -12,6 +12,8 @@ export function startSentry(dsn) {
     // Events of the native SDKs bypass `beforeSend`, and can quote strings from memory.
     enableNativeCrashHandling: false,
     enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
   });
   return captureException;
 }
