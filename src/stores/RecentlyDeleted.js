@@ -131,7 +131,7 @@ export const RecentlyDeleted = TaskStore.named('RecentlyDeleted')
         failure: 'Deleting failed, try again',
       });
 
-    async function purge(task) {
+    async function runPurge(task) {
       const {repository, root, services} = self;
       await repository.flush();
       await purgeExpiredRecords(repository, {
@@ -222,6 +222,6 @@ export const RecentlyDeleted = TaskStore.named('RecentlyDeleted')
           items => eraseItems(items.filter(item => item.kind !== 'conflict')),
           () => self.setState({hasFailed: true}),
         ),
-      purgeExpiredItems: () => self.runTask(purge),
+      purgeExpiredItems: () => self.runTask(runPurge),
     };
   });

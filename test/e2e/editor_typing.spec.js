@@ -121,7 +121,7 @@ async function composeTexts(session, texts) {
   }
 }
 
-test('a composition is one undo step, and outlasts the entry limit', async ({
+test('a composition is one undo step, and continues past the entry limit', async ({
   page,
   context,
 }) => {
@@ -152,7 +152,7 @@ test('IME composition is not interrupted, split or merged', async ({
   await openNewNote(page);
   await typeLines(page, ['above']);
   const session = await context.newCDPSession(page);
-  const compose = (...texts) => composeTexts(session, texts);
+  const updateComposition = (...texts) => composeTexts(session, texts);
   const sendImeKey = key =>
     session.send('Input.dispatchKeyEvent', {
       type: 'rawKeyDown',
@@ -160,18 +160,18 @@ test('IME composition is not interrupted, split or merged', async ({
       windowsVirtualKeyCode: 229,
     });
 
-  await compose('に');
+  await updateComposition('に');
   await expect(page.getByTestId('entry-time')).toHaveCount(2);
-  await compose('');
+  await updateComposition('');
   await sendImeKey('Backspace');
-  await compose('に', 'にほ');
+  await updateComposition('に', 'にほ');
   await readStoredTexts(page);
-  await compose('にほん');
+  await updateComposition('にほん');
   await sendImeKey('ArrowUp');
   await sendImeKey('Enter');
   await page.keyboard.insertText('日本');
   await page.keyboard.press('Enter');
-  await compose('ㅎ', '하', '한');
+  await updateComposition('ㅎ', '하', '한');
   await page.keyboard.insertText('한');
   await expectRowTexts(page, ['above', '日本', '한']);
 

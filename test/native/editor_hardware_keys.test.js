@@ -119,7 +119,7 @@ describe.each([false, true])('with delayed updates: %s', isDelayed => {
   });
 });
 
-test('a composition that starts before a write lands continues at the new caret', async () => {
+test('a composition that starts before a write is applied continues at the new caret', async () => {
   const keyboard = await openNote();
   keyboard.pressKey('ArrowUp');
   keyboard.pressKey('ㅎ');

@@ -160,7 +160,7 @@ test('refuses unknown, deleted and malformed tokens, and other products', async 
   }
 });
 
-test('does not blame the receipt for a wrong package name, permission or key', async () => {
+test('does not report an invalid receipt for a wrong package name, permission or key', async () => {
   for (const [storeName, error] of [
     ['google', [404, 'applicationNotFound']],
     ['google', [403, 'permissionDenied']],

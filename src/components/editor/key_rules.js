@@ -7,7 +7,7 @@ const PAGE_DIRECTIONS = {PageUp: -1, PageDown: 1};
 const EDGE_DIRECTIONS = {Home: -1, End: 1};
 export const DELETE_DIRECTIONS = {Backspace: -1, Delete: 1};
 
-/** Returns the letter of a shortcut; on a layout without Latin letters, that of the key's place. */
+/** Returns the letter of a shortcut; on a layout without Latin letters, that of the key's `code`. */
 const getShortcutLetter = ({key, code}) =>
   (/^[ -~]+$/.test(key) ? key : code.replace('Key', '')).toLowerCase();
 

@@ -110,8 +110,11 @@ export class EntrySelection {
 
   /** Calls `command(entries)` now or, during Select all, once the selection is complete. */
   runCommand(command) {
-    const run = () => this.isActive && command(this.getEntries());
-    return this.pendingLoad?.then(isLoaded => isLoaded && run()) ?? run();
+    const callCommand = () => this.isActive && command(this.getEntries());
+    return (
+      this.pendingLoad?.then(isLoaded => isLoaded && callCommand()) ??
+      callCommand()
+    );
   }
 
   /** Resolves to true if the selected entries are on the clipboard. */

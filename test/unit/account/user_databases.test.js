@@ -209,7 +209,7 @@ test('a tab that missed an account switch cannot undo it', async () => {
   expect(await readTexts()).toEqual(['second']);
 });
 
-test('no sequence of actions pairs a token with another user’s notes, or strands a database', async () => {
+test('no sequence of actions pairs a token with another user’s notes, or orphans a database', async () => {
   const emails = [FIRST_EMAIL, SECOND_EMAIL, 'third@example.com'];
   // The signed-in user who wrote to each database; account deletion clears that.
   const authors = new Map();

@@ -33,7 +33,7 @@ function expectInputToShowCaret(input, editor) {
 
 const typeKeys = text => [...text].map(key => input => input.replaceText(key));
 const backspace = input => input.pressBackspace();
-const revise = (length, text) => input =>
+const replaceSuffix = (length, text) => input =>
   input.replaceBeforeCaret(length, text);
 const replaceAll = text => input =>
   input.replaceText(text, {start: 0, end: input.text.length});
@@ -47,7 +47,7 @@ const SEQUENCES = [
   ],
   [
     'emptying a composition',
-    [...typeKeys('にほ'), revise(2, '')],
+    [...typeKeys('にほ'), replaceSuffix(2, '')],
     ['one', 'two'],
   ],
   ['deleting a sentinel', [backspace], ['one two']],
@@ -61,22 +61,22 @@ const SEQUENCES = [
   ['Enter after a merge', [backspace, ...typeKeys('x\ny')], ['one x', 'ytwo']],
   [
     'a Japanese conversion',
-    [...typeKeys('にほん'), revise(3, '日本')],
+    [...typeKeys('にほん'), replaceSuffix(3, '日本')],
     ['one', '日本two'],
   ],
   [
     'a Korean syllable',
-    [...typeKeys('ㅎ'), revise(1, '하'), revise(1, '한')],
+    [...typeKeys('ㅎ'), replaceSuffix(1, '하'), replaceSuffix(1, '한')],
     ['one', '한two'],
   ],
   [
     'autocorrection with Enter',
-    [...typeKeys('teh'), revise(3, 'the\n')],
+    [...typeKeys('teh'), replaceSuffix(3, 'the\n')],
     ['one', 'the', 'two'],
   ],
   [
     'autocorrection after Enter',
-    [...typeKeys('teh\n'), revise(4, 'the\n')],
+    [...typeKeys('teh\n'), replaceSuffix(4, 'the\n')],
     ['one', 'the', 'two'],
   ],
   [
@@ -91,22 +91,22 @@ const SEQUENCES = [
   ],
   [
     'deleting a word at offset 0',
-    [...typeKeys('ab\n'), revise(3, '')],
+    [...typeKeys('ab\n'), replaceSuffix(3, '')],
     ['one', 'ab two'],
   ],
   [
     'deleting into a hidden line',
-    [...typeKeys('ab\ncd'), revise(5, '')],
+    [...typeKeys('ab\ncd'), replaceSuffix(5, '')],
     ['one', 'ab', 'two'],
   ],
   [
     'a dictation revision of two lines',
-    [revise(0, 'to\nfor '), revise(7, 'Two\nfour ')],
+    [replaceSuffix(0, 'to\nfor '), replaceSuffix(7, 'Two\nfour ')],
     ['one', 'Two', 'four two'],
   ],
   [
     'a paste with blank lines',
-    [revise(0, 'a\n\nb\r\nc')],
+    [replaceSuffix(0, 'a\n\nb\r\nc')],
     ['one', 'a', 'b', 'ctwo'],
   ],
 ];
@@ -150,13 +150,13 @@ test('the marker and the hidden lines never reach an entry', async () => {
     input.deliverEvents();
     input.deliverWrites();
   };
-  applyAction(revise(0, 'one\ntwo'));
+  applyAction(replaceSuffix(0, 'one\ntwo'));
   const earlierText = input.text;
   applyAction(() => input.replaceText('x', {start: 0, end: 0}));
   expect(getTexts(editor)).toEqual(['one', 'xtwo']);
   applyAction(replaceAll(earlierText));
   expect(getTexts(editor)).toEqual(['one', 'two']);
-  applyAction(revise(0, earlierText));
+  applyAction(replaceSuffix(0, earlierText));
   expect(getTexts(editor)).toEqual(['one', 'twotwo']);
 });
 
