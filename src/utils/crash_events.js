@@ -37,10 +37,6 @@ function sanitizeException({type, mechanism = {}, stacktrace}) {
 export function sanitizeCrashEvent(event) {
   return {
     ...pick(event, EVENT_FIELDS),
-    contexts: {
-      os: pick(event.contexts?.os ?? {}, ['name', 'version']),
-      device: pick(event.contexts?.device ?? {}, ['model']),
-    },
     exception: {values: (event.exception?.values ?? []).map(sanitizeException)},
   };
 }
