@@ -90,7 +90,12 @@ export const ExportOptions = observer(({session, onPressRange}) => {
 });
 
 const useStyles = createStylesHook(theme => ({
-  row: {flexDirection: 'row', paddingHorizontal: 8, paddingVertical: 3},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+  },
   option: {
     flexGrow: 1,
     flexShrink: 1,
