@@ -1,8 +1,5 @@
-import {
-  createEntryItem,
-  queryResultEntries,
-  readNoteTitles,
-} from './result_entries';
+import {readNoteTitles} from './notes';
+import {createEntryItem, queryResultEntries} from './result_entries';
 import {readNewestMatches, readOlderMatches} from './search_matches';
 
 const FIRST_WINDOW_SIZE = 160;
@@ -135,7 +132,10 @@ export class SearchReader {
         WHERE entries.deletedAt IS NULL ORDER BY item.key`,
         [JSON.stringify(sections.flatMap(({localIds}) => localIds))],
       ),
-      readNoteTitles(this.#database, sections),
+      readNoteTitles(
+        this.#database,
+        sections.map(({noteId}) => noteId),
+      ),
     ]);
     const itemsByNoteId = new Map();
     for (const {noteId, matchCount, hasHeader, isCollapsed} of sections) {

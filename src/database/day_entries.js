@@ -1,8 +1,8 @@
 import {MINUTE_MS} from '../../common/time';
+import {readNoteTitles} from './notes';
 import {
   createEntryItem,
   queryResultEntries,
-  readNoteTitles,
   TIME_ORDER_COLUMNS,
 } from './result_entries';
 
@@ -33,7 +33,10 @@ export function createDayReader(database, day) {
         ORDER BY ${TIME_ORDER_COLUMNS} LIMIT ?`,
         [day, ...TIME_ORDER_COLUMNS.map(name => position[name]), limit],
       );
-      const titles = await readNoteTitles(database, entries);
+      const titles = await readNoteTitles(
+        database,
+        entries.map(({noteId}) => noteId),
+      );
       const items = entries.map((entry, index) => {
         const previous = entries[index - 1] ?? lastEntry;
         return createEntryItem(entry, {

@@ -54,3 +54,13 @@ export async function readNoteRow(database, noteId) {
   );
   return row;
 }
+
+/** Reads a map from each of `noteIds` to the title of that note. */
+export async function readNoteTitles(database, noteIds) {
+  const rows = await database.executeQuery(
+    `SELECT ids.value AS noteId, ${buildTitleSubquery('ids.value')} AS title
+      FROM json_each(?) AS ids`,
+    [JSON.stringify([...new Set(noteIds)])],
+  );
+  return new Map(rows.map(row => [row.noteId, formatNoteTitle(row.title)]));
+}

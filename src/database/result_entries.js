@@ -1,6 +1,4 @@
-import {formatNoteTitle} from '../../common/text';
 import {ENTRY_COLUMNS, parseEntryRow} from './entries';
-import {buildTitleSubquery} from './notes';
 
 // A result reader is an object whose `readPage(limit)` resolves to the next `{items, hasMore}`.
 // An item is `{type: 'entry', key, entry}` or `{type: 'note', key, noteId}`, with further fields
@@ -13,16 +11,6 @@ export async function queryResultEntries(database, clauses, params) {
     params,
   );
   return rows.map(parseEntryRow);
-}
-
-/** Reads a map from the `noteId` of each of `records` to the title of that note. */
-export async function readNoteTitles(database, records) {
-  const rows = await database.executeQuery(
-    `SELECT note.value AS noteId, ${buildTitleSubquery('note.value')} AS title
-    FROM json_each(?) AS note`,
-    [JSON.stringify([...new Set(records.map(({noteId}) => noteId))])],
-  );
-  return new Map(rows.map(row => [row.noteId, formatNoteTitle(row.title)]));
 }
 
 export const createEntryItem = (entry, fields) => ({

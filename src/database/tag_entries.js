@@ -1,7 +1,7 @@
+import {readNoteTitles} from './notes';
 import {
   createEntryItem,
   queryResultEntries,
-  readNoteTitles,
   TIME_ORDER_COLUMNS,
 } from './result_entries';
 
@@ -24,7 +24,10 @@ export function createTagReader(database, tag) {
         ORDER BY entry_tags.createdAt DESC, noteId DESC, sortKey DESC, id DESC LIMIT ?`,
         [tag, ...TIME_ORDER_COLUMNS.map(name => lastEntry[name]), limit],
       );
-      const titles = await readNoteTitles(database, entries);
+      const titles = await readNoteTitles(
+        database,
+        entries.map(({noteId}) => noteId),
+      );
       lastEntry = entries.at(-1);
       return {
         items: entries.map(entry =>

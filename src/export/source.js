@@ -1,7 +1,7 @@
 // A source is everything that the Export sheet can export: `{title?, entries, noteTitles,
 // dayStartTimes}`. Only results have a `title`. `dayStartTimes` maps note id, then day, to time.
 import {readDayStartTimes, readNoteEntries} from '../database/entries';
-import {readNoteTitles} from '../database/export_sources';
+import {readNoteTitles} from '../database/notes';
 
 // Bounds each query, because autosave waits behind it.
 const READ_PAGE_SIZE = 5000;
